@@ -1,0 +1,5 @@
+/** Holds the values that are read before the database opens. */
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+}
