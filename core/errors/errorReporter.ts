@@ -1,0 +1,9 @@
+/** An event that the listener is told about. The interface maps each one to a message. */
+export type Notice =
+  'unplayableFile' | 'noPlayableTracks' | 'streamUnavailable' | 'scanFailed' | 'saveFailed';
+
+export interface ErrorReporter {
+  /** Appends to the on-device error log. `operation` is the name of the function that failed. */
+  logError(operation: string, error: unknown): void;
+  showNotice(notice: Notice): void;
+}
