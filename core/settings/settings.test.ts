@@ -27,7 +27,7 @@ test('replaces each invalid field and keeps the valid ones', () => {
     crossfadeSeconds: 13,
     isResumeEnabled: 'yes',
     trackSort: { field: 'year', direction: 'descending' },
-    eqUnsavedGainsDb: [1, 2, 3],
+    eqCustomGainsDb: [1, 2, 3],
     unknownField: 1,
   };
 

@@ -14,6 +14,8 @@ import {
   type SortOrder,
   type SortSettingKey,
 } from '@/constants/sortOrders';
+import { BAND_COUNTS } from '@/core/equalizer/bands';
+import { BUILT_IN_GAINS_DB, DEFAULT_PRESET_ID } from '@/core/equalizer/builtInPresets';
 
 import { parseStoredJson } from './storedJson';
 
@@ -41,15 +43,17 @@ const settingsSchema = z.object({
   radioBufferSeconds: z.catch(createIntegerSchema(RADIO_BUFFER_SECONDS_RANGE), 5),
 
   isEqEnabled: z.catch(z.boolean(), false),
-  eqBandCount: z.catch(z.literal([5, 10]), 5),
-  /** null selects eqUnsavedGainsDb. */
-  eqPresetId: z.catch(z.nullable(z.string()), 'normal'),
-  /** The gains as last edited, in the band count in which they were edited. */
-  eqUnsavedGainsDb: z.catch(
-    z
-      .array(createIntegerSchema(EQ_GAIN_DB_RANGE))
-      .check(z.refine((gainsDb) => gainsDb.length === 5 || gainsDb.length === 10)),
-    [0, 0, 0, 0, 0],
+  eqBandCount: z.catch(z.literal(BAND_COUNTS), 5),
+  /** null is "Custom (unsaved)". */
+  eqPresetId: z.catch(z.nullable(z.string()), DEFAULT_PRESET_ID),
+  /** The gains of any preset but a built-in one, in the band count in which they were last edited. */
+  eqCustomGainsDb: z.catch(
+    z.union(
+      BAND_COUNTS.map((bandCount) =>
+        z.array(createIntegerSchema(EQ_GAIN_DB_RANGE)).check(z.length(bandCount)),
+      ),
+    ),
+    BUILT_IN_GAINS_DB.flat[5],
   ),
 
   directorySort: createSortSchema('directorySort'),
