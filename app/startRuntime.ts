@@ -1,0 +1,38 @@
+import type { Runtime } from '@/contexts/RuntimeContext';
+import { createArtworkResolver } from '@/core/artwork/artworkResolver';
+import { startEqualizer } from '@/core/equalizer/eqConfiguration';
+import { createLibrary } from '@/core/library/createLibrary';
+import { createPlayback } from '@/core/playback/createPlayback';
+import { openDatabase } from '@/database/openDatabase';
+import { createPlaybackStore } from '@/store/playbackStore';
+import { createQueryClient } from '@/store/queryClient';
+import { createScanStore } from '@/store/scanStore';
+import { loadSettingsStore } from '@/store/settingsStore';
+
+/** Opens the database and starts the library, playback and the equalizer on it. */
+export async function startRuntime({
+  services,
+  errorLog,
+  errorReporter,
+}: Pick<Runtime, 'services' | 'errorLog' | 'errorReporter'>): Promise<Runtime> {
+  const database = await openDatabase(services.databaseFile);
+  const state = {
+    database,
+    errorReporter,
+    settingsStore: await loadSettingsStore(database, errorReporter),
+    scanStore: createScanStore(),
+    playbackStore: createPlaybackStore(),
+  };
+  const dependencies = { ...services, ...state };
+
+  const queryClient = createQueryClient(database, errorReporter);
+  const artworkResolver = createArtworkResolver(dependencies);
+  const library = createLibrary(dependencies);
+  const { subscribeToRelinks } = library;
+  const playback = createPlayback({ ...dependencies, artworkResolver, subscribeToRelinks });
+
+  startEqualizer(services.eqEngine, state.settingsStore);
+  library.startLibrary().catch((error: unknown) => errorReporter.logError('startLibrary', error));
+
+  return { ...state, services, errorLog, queryClient, artworkResolver, library, playback };
+}
