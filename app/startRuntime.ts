@@ -2,6 +2,7 @@ import type { Runtime } from '@/contexts/RuntimeContext';
 import { createArtworkResolver } from '@/core/artwork/artworkResolver';
 import { startEqualizer } from '@/core/equalizer/eqConfiguration';
 import { createLibrary } from '@/core/library/createLibrary';
+import { createRecordLoaders } from '@/core/library/recordLoaders';
 import { createPlayback } from '@/core/playback/createPlayback';
 import { openDatabase } from '@/database/openDatabase';
 import { createPlaybackStore } from '@/store/playbackStore';
@@ -28,11 +29,21 @@ export async function startRuntime({
   const queryClient = createQueryClient(database, errorReporter);
   const artworkResolver = createArtworkResolver(dependencies);
   const library = createLibrary(dependencies);
+  const recordLoaders = createRecordLoaders({ database, library });
   const { subscribeToRelinks } = library;
   const playback = createPlayback({ ...dependencies, artworkResolver, subscribeToRelinks });
 
   startEqualizer(services.eqEngine, state.settingsStore);
   library.startLibrary().catch((error: unknown) => errorReporter.logError('startLibrary', error));
 
-  return { ...state, services, errorLog, queryClient, artworkResolver, library, playback };
+  return {
+    ...state,
+    services,
+    errorLog,
+    queryClient,
+    artworkResolver,
+    library,
+    recordLoaders,
+    playback,
+  };
 }

@@ -6,6 +6,7 @@ import type { ArtworkResolver } from '@/core/artwork/artworkResolver';
 import type { ErrorLog } from '@/core/errors/errorLog';
 import type { ErrorReporter } from '@/core/errors/errorReporter';
 import type { Library, ScanState } from '@/core/library/library';
+import type { RecordLoaders } from '@/core/library/recordLoaders';
 import type { Playback } from '@/core/playback/playback';
 import type { PlaybackState } from '@/core/playback/playbackState';
 import type { Settings } from '@/core/settings/settings';
@@ -25,6 +26,7 @@ export interface Runtime {
   scanStore: StoreApi<ScanState>;
   playbackStore: StoreApi<PlaybackState>;
   library: Library;
+  recordLoaders: RecordLoaders;
   playback: Playback;
   artworkResolver: ArtworkResolver;
 }
