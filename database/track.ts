@@ -5,6 +5,9 @@ export type AudioFormat = 'mp3' | 'flac' | 'aac' | 'm4a' | 'wav' | 'ogg' | 'opus
 
 export type ArtistSource = 'tag' | 'parsed' | 'unknown';
 
+/** `unreadable`: the media index lists the file, but it could not be opened. */
+export type FileStatus = 'present' | 'missing' | 'unreadable';
+
 export interface Track {
   id: TrackId;
   /** Library path. */

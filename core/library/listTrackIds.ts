@@ -1,0 +1,45 @@
+import type { SortOrders } from '@/constants/sortOrders';
+import { listAlbumDiscs } from '@/database/albums';
+import { listArtistTrackIds } from '@/database/artists';
+import type { Session } from '@/database/database';
+import { listPlaylistTrackIds } from '@/database/playlistItems';
+import type { TrackId } from '@/database/track';
+import { listLibraryTrackIds, listUnavailableTrackIds } from '@/database/tracks';
+
+import { listCollectionTrackIds } from './collections';
+import { listSubtreeTrackIds } from './directoryListing';
+import { searchLibrary } from './search';
+import type { TrackSource } from './trackSource';
+
+interface ListOptions {
+  sortOrders: Pick<SortOrders, 'trackSort' | 'directorySort'>;
+  nowMs: number;
+}
+
+/** Resolves a source to its available tracks, in play order. */
+export async function listTrackIds(
+  session: Session,
+  trackSource: TrackSource,
+  { sortOrders, nowMs }: ListOptions,
+): Promise<readonly TrackId[]> {
+  switch (trackSource.type) {
+    case 'library':
+      return listLibraryTrackIds(session, sortOrders.trackSort);
+    case 'directory':
+      return listSubtreeTrackIds(session, trackSource.directoryPath, sortOrders.directorySort);
+    case 'album':
+      return (await listAlbumDiscs(session, trackSource.albumId)).flatMap((disc) => disc.trackIds);
+    case 'artist':
+      return listArtistTrackIds(session, trackSource.artistId);
+    case 'playlist':
+      return listPlaylistTrackIds(session, trackSource.playlistId);
+    case 'collection':
+      return listCollectionTrackIds(session, trackSource.collectionId, nowMs);
+    case 'search':
+      return (await searchLibrary(session, trackSource.query)).trackIds;
+    case 'selection': {
+      const unavailableIds = new Set(await listUnavailableTrackIds(session));
+      return trackSource.trackIds.filter((trackId) => !unavailableIds.has(trackId));
+    }
+  }
+}

@@ -1,0 +1,5 @@
+import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+export const excludedDirectories = sqliteTable('excluded_directories', {
+  path: text('path').primaryKey(),
+});
