@@ -1,0 +1,109 @@
+import { and, count, eq, min, sql } from 'drizzle-orm';
+
+import type { Session } from './database';
+import { jsonObject, listObjects, listValues } from './jsonQueries';
+import { isInPlaylist } from './playlistItems';
+import { directories } from './schema/directories';
+import { playlistItems, type PlaylistItemId } from './schema/playlistItems';
+import { tracks } from './schema/tracks';
+import type { Track, TrackId } from './track';
+import { isTrackAvailable, trackPath } from './tracks';
+
+export type PlaylistEntry = [itemId: PlaylistItemId, trackId: TrackId];
+
+export type PlaylistTrack = Pick<Track, 'path' | 'title' | 'artist' | 'durationMs'>;
+
+export type TrackLocation = [trackId: TrackId, path: string, isAvailable: 0 | 1];
+
+export interface PlaylistCounts {
+  trackCount: number;
+  unavailableCount: number;
+}
+
+/** Bounds the cost of a cover for a long playlist. */
+const ARTWORK_CANDIDATE_COUNT = 200;
+
+const isItemTrack = eq(tracks.id, playlistItems.trackId);
+const isTrackDirectory = eq(directories.id, tracks.directoryId);
+
+/** Available tracks only. */
+export function listPlaylistEntries(
+  session: Session,
+  playlistId: string,
+): Promise<PlaylistEntry[]> {
+  return listObjects(
+    session,
+    session
+      .select({ json: sql<PlaylistEntry>`json_array(${playlistItems.id}, ${tracks.id})` })
+      .from(playlistItems)
+      .innerJoin(tracks, isItemTrack)
+      .where(and(isInPlaylist(playlistId), isTrackAvailable))
+      .orderBy(playlistItems.position),
+  );
+}
+
+/** Includes unavailable tracks. */
+export function listPlaylistTracks(session: Session, playlistId: string): Promise<PlaylistTrack[]> {
+  const { title, artist, durationMs } = tracks;
+  return listObjects(
+    session,
+    session
+      .select(jsonObject({ path: trackPath, title, artist, durationMs }))
+      .from(playlistItems)
+      .innerJoin(tracks, isItemTrack)
+      .innerJoin(directories, isTrackDirectory)
+      .where(isInPlaylist(playlistId))
+      .orderBy(playlistItems.position),
+  );
+}
+
+export async function getPlaylistCounts(
+  session: Session,
+  playlistId: string,
+): Promise<PlaylistCounts> {
+  const [counts = { trackCount: 0, unavailableCount: 0 }] = await session
+    .select({
+      trackCount: count(sql`nullif(${isTrackAvailable}, 0)`),
+      unavailableCount: count(sql`nullif(${isTrackAvailable}, 1)`),
+    })
+    .from(playlistItems)
+    .innerJoin(tracks, isItemTrack)
+    .where(isInPlaylist(playlistId));
+  return counts;
+}
+
+/** The first track of each of the playlist's first albums. A track without an album is its own. */
+export function listArtworkTrackIds(
+  session: Session,
+  playlistId: string,
+  maxTrackCount: number,
+): Promise<TrackId[]> {
+  const candidates = session
+    .select({ id: tracks.id, albumId: tracks.albumId, position: playlistItems.position })
+    .from(playlistItems)
+    .innerJoin(tracks, isItemTrack)
+    .where(and(isInPlaylist(playlistId), isTrackAvailable))
+    .orderBy(playlistItems.position)
+    .limit(ARTWORK_CANDIDATE_COUNT)
+    .as('candidates');
+
+  // With min(), SQLite takes a group's other columns from the row that has the minimum.
+  return listValues(
+    session,
+    session
+      .select({ id: candidates.id })
+      .from(candidates)
+      .groupBy(sql`coalesce(${candidates.albumId}, ${candidates.id})`)
+      .orderBy(min(candidates.position))
+      .limit(maxTrackCount),
+  );
+}
+
+/** Every track that a playlist file can name. */
+export function listTrackLocations(session: Session): Promise<TrackLocation[]> {
+  const json = sql<TrackLocation>`json_array(${tracks.id}, ${trackPath}, ${isTrackAvailable})`;
+  return listObjects(
+    session,
+    session.select({ json }).from(tracks).innerJoin(directories, isTrackDirectory),
+  );
+}
