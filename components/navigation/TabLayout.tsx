@@ -1,0 +1,64 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { Surface } from '@/components/ui/Surface';
+import { RADIUS, SPACING } from '@/constants/tokens';
+import { useAppNavigation } from '@/contexts/AppNavigationContext';
+import { useTheme } from '@/contexts/ThemeContext';
+
+import { HeaderBar } from './HeaderBar';
+import { HeaderTitle } from './HeaderTitle';
+import { SearchButton } from './SearchButton';
+
+interface TabLayoutProps {
+  title: string;
+  /** Replaces the header, as the selection bar does. */
+  header?: ReactNode;
+  children?: ReactNode;
+}
+
+/** Below this width, at a font scale of 1, a large title does not fit beside the three buttons. */
+const MIN_LARGE_TITLE_WIDTH = 350;
+
+export function TabLayout({ title, header, children }: TabLayoutProps): ReactElement {
+  const { t } = useTranslation();
+  const { openScreen } = useAppNavigation();
+  const isNarrow = useSafeAreaFrame().width / useTheme().fontScale < MIN_LARGE_TITLE_WIDTH;
+
+  return (
+    <View style={styles.screen}>
+      {header || (
+        <HeaderBar>
+          <HeaderTitle
+            title={title}
+            variant={isNarrow ? 'headline' : 'screenTitle'}
+            style={styles.title}
+          />
+          <SearchButton />
+          <Surface radius={RADIUS.full} style={styles.buttonGroup}>
+            <IconButton
+              icon="radio"
+              label={t('navigation.radio')}
+              onPress={() => openScreen('Radio')}
+            />
+            <IconButton
+              icon="settings"
+              label={t('navigation.settings')}
+              onPress={() => openScreen('Settings')}
+            />
+          </Surface>
+        </HeaderBar>
+      )}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  title: { marginStart: SPACING.md - SPACING.xs },
+  buttonGroup: { flexDirection: 'row', marginEnd: SPACING.sm },
+});

@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { SPACING } from '@/constants/tokens';
+
+import { createThemedStyles } from './createThemedStyles';
+
+export function Divider(): ReactElement {
+  return <View style={useStyles().divider} />;
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  divider: { height: 1, marginHorizontal: SPACING.md, backgroundColor: colors.outline },
+}));

@@ -1,0 +1,99 @@
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  Pressable,
+  View,
+  type BrowserKeyEvent,
+  type GestureResponderEvent,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+import type { SurfaceTone } from '@/constants/themes/palette';
+import { DISABLED_OPACITY } from '@/constants/tokens';
+
+import { createThemedStyles } from './createThemedStyles';
+import { useToneStyles } from './Surface';
+
+export interface PressableSurfaceProps extends Omit<
+  PressableProps,
+  'style' | 'children' | 'onPress'
+> {
+  /** Omitted: transparent until pressed. */
+  tone?: SurfaceTone;
+  radius?: number;
+  /** Draws the surface this much shorter, above and below, than its touch target. */
+  verticalInset?: number;
+  onPress?: () => void;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+/** A surface that follows a swipe stays under the pointer, and a browser reports that as a click. */
+const MAX_PRESS_DISTANCE = 24;
+
+export function PressableSurface({
+  tone,
+  radius,
+  verticalInset = 0,
+  role = 'button',
+  onPress,
+  onPressIn,
+  style,
+  children,
+  ...pressableProps
+}: PressableSurfaceProps): ReactElement {
+  const styles = useStyles();
+  const toneStyles = useToneStyles();
+  const pressOrigin = useRef<{ pageX: number; pageY: number }>(null);
+  const layerStyle = { top: verticalInset, bottom: verticalInset, borderRadius: radius };
+
+  const handlePressIn = (event: GestureResponderEvent): void => {
+    pressOrigin.current = event.nativeEvent;
+    onPressIn?.(event);
+  };
+  const handlePress = ({ nativeEvent }: GestureResponderEvent): void => {
+    const { pageX, pageY } = pressOrigin.current ?? nativeEvent;
+    const isSwipe =
+      Math.hypot(nativeEvent.pageX - pageX, nativeEvent.pageY - pageY) > MAX_PRESS_DISTANCE;
+    pressOrigin.current = null;
+    if (!isSwipe) onPress?.();
+  };
+  // react-native-web binds the space bar for buttons only, not for switches, radios or tabs.
+  const handleKeyDown = (event: BrowserKeyEvent): void => {
+    if (event.key !== ' ' || pressableProps.disabled) return;
+    event.preventDefault();
+    onPress?.();
+  };
+
+  return (
+    <Pressable
+      role={role}
+      onKeyDown={role === 'button' ? undefined : handleKeyDown}
+      {...pressableProps}
+      onPressIn={handlePressIn}
+      onPress={handlePress}
+      style={[
+        styles.focusRing,
+        radius !== undefined && { borderRadius: radius },
+        pressableProps.disabled && styles.disabled,
+        style,
+      ]}
+    >
+      {({ pressed }) => (
+        <>
+          {tone && <View style={[styles.layer, toneStyles[tone], layerStyle]} />}
+          {children}
+          {pressed && <View style={[styles.layer, styles.pressed, layerStyle]} />}
+        </>
+      )}
+    </Pressable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  focusRing: { outlineColor: colors.primary, outlineOffset: -2 },
+  disabled: { opacity: DISABLED_OPACITY },
+  layer: { position: 'absolute', start: 0, end: 0, pointerEvents: 'none' },
+  pressed: { backgroundColor: colors.pressed },
+}));

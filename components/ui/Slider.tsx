@@ -1,0 +1,81 @@
+import NativeSlider from '@react-native-community/slider';
+import { selectionAsync } from 'expo-haptics';
+import { useState, type ReactElement } from 'react';
+import { Platform, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { DISABLED_OPACITY, RADIUS, SIZES } from '@/constants/tokens';
+import { useTheme } from '@/contexts/ThemeContext';
+
+import { createThemedStyles } from './createThemedStyles';
+import { getSliderProps, type SliderValue } from './getSliderProps';
+
+interface SliderProps extends SliderValue {
+  /** 0 is continuous. */
+  step?: number;
+  /** Called during a drag. onCommit is called on its release, and for each key. */
+  onDrag?: (value: number) => void;
+  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Slider({
+  step = 1,
+  onDrag,
+  disabled = false,
+  style,
+  ...sliderValue
+}: SliderProps): ReactElement {
+  const { value, range, onCommit } = sliderValue;
+  const { colors, isRightToLeft } = useTheme();
+  const styles = useStyles();
+  // Held during a drag, so that a changing `value` does not pull the thumb from under the finger.
+  const [heldValue, setHeldValue] = useState<number | null>(null);
+
+  const startDrag = (): void => {
+    setHeldValue(value);
+    void selectionAsync();
+  };
+  const continueDrag = (draggedValue: number): void => {
+    if (step > 0) void selectionAsync();
+    onDrag?.(draggedValue);
+  };
+  const commitValue = (nextValue: number): void => {
+    setHeldValue(null);
+    if (!disabled) onCommit(nextValue);
+  };
+
+  return (
+    <View
+      {...getSliderProps({ ...sliderValue, onCommit: commitValue }, isRightToLeft)}
+      aria-disabled={disabled}
+      style={[styles.focusRing, disabled && styles.disabled, style]}
+    >
+      <View aria-hidden>
+        <NativeSlider
+          value={heldValue ?? value}
+          minimumValue={range.min}
+          // The library warns about an empty range, as that of a track of unknown duration is.
+          maximumValue={Math.max(range.max, range.min + 1)}
+          step={step}
+          disabled={disabled}
+          tapToSeek
+          // The native sliders mirror themselves; the web one mirrors its drawing but not its input.
+          inverted={isRightToLeft && Platform.OS === 'web'}
+          minimumTrackTintColor={colors.primary}
+          maximumTrackTintColor={colors.outline}
+          thumbTintColor={colors.primary}
+          onSlidingStart={startDrag}
+          onValueChange={continueDrag}
+          onSlidingComplete={commitValue}
+          style={styles.slider}
+        />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  focusRing: { borderRadius: RADIUS.tile, outlineColor: colors.primary },
+  disabled: { opacity: DISABLED_OPACITY },
+  slider: { height: SIZES.touchTarget, cursor: 'pointer' },
+}));

@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, type ActivityIndicatorProps } from 'react-native';
+
+import { useTheme } from '@/contexts/ThemeContext';
+
+export function Spinner(indicatorProps: ActivityIndicatorProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+
+  return (
+    <ActivityIndicator
+      aria-label={t('common.loading')}
+      color={colors.primary}
+      {...indicatorProps}
+    />
+  );
+}

@@ -1,0 +1,21 @@
+import 'react-native';
+
+/** What react-native-web adds for keyboards and text direction. Android and iOS ignore these. */
+declare module 'react-native' {
+  interface BrowserKeyEvent {
+    key: string;
+    preventDefault(): void;
+  }
+
+  interface ViewProps {
+    dir?: 'ltr' | 'rtl';
+    lang?: string;
+    inert?: boolean;
+    onKeyDown?: (event: BrowserKeyEvent) => void;
+    onKeyDownCapture?: (event: BrowserKeyEvent) => void;
+  }
+
+  interface ViewStyle {
+    visibility?: 'visible' | 'hidden';
+  }
+}

@@ -1,0 +1,6 @@
+import { createContext } from 'react';
+
+/** `covered`: another overlay is above it. `closing`: it stays mounted for its exit animation. */
+export type OverlayPhase = 'active' | 'covered' | 'closing';
+
+export const OverlayPhaseContext = createContext<OverlayPhase>('active');
