@@ -106,6 +106,25 @@ CREATE TABLE `radio_stations` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `radio_stations_url_unique` ON `radio_stations` (`url`);--> statement-breakpoint
+CREATE TABLE `saved_cursor` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`entry_id` integer,
+	`track_id` integer,
+	`position_ms` integer NOT NULL,
+	`is_shuffled` integer NOT NULL,
+	`repeat_mode` text NOT NULL,
+	`station_id` text
+);
+--> statement-breakpoint
+CREATE TABLE `saved_queue` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`track_ids_by_entry` text NOT NULL,
+	`original_entry_ids` text NOT NULL,
+	`shuffled_entry_ids` text,
+	`origin_json` text NOT NULL,
+	`is_edited` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `settings` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`json` text NOT NULL
