@@ -17,12 +17,11 @@ import { applyDirection } from './sortedIds';
 
 type DirectoryRow = typeof directories.$inferSelect;
 
-export type NewDirectory = typeof directories.$inferInsert;
+export type NewDirectory = typeof directories.$inferInsert & Pick<DirectoryRow, 'id'>;
 export type DirectorySummary = Pick<
   DirectoryRow,
   'path' | 'collapsedPath' | 'trackCount' | 'durationMs'
 >;
-export type DirectoryFingerprint = Pick<DirectoryRow, 'id' | 'path' | 'fingerprint'>;
 
 const SUMMARY_FIELDS = {
   path: directories.path,
@@ -87,10 +86,22 @@ export function listSubdirectories(
   );
 }
 
+/** Lists the directory and its descendants, those without an available track included. */
+export function listSubtreeDirectories(
+  session: Session,
+  directoryPath: string,
+): Promise<Pick<DirectoryRow, 'id' | 'path'>[]> {
+  const { id, path } = directories;
+  return listObjects(
+    session,
+    session.select(jsonObject({ id, path })).from(directories).where(isInSubtree(directoryPath)),
+  );
+}
+
 /** Lists the directories that held files when they were last scanned. */
 export function listDirectoryFingerprints(
   session: Session,
-): Promise<Omit<DirectoryFingerprint, 'id'>[]> {
+): Promise<Pick<DirectoryRow, 'path' | 'fingerprint'>[]> {
   const { path, fingerprint } = directories;
   return listObjects(
     session,
@@ -100,14 +111,14 @@ export function listDirectoryFingerprints(
 
 export function setDirectoryFingerprints(
   session: Session,
-  fingerprints: readonly Omit<DirectoryFingerprint, 'path'>[],
+  fingerprints: readonly Pick<DirectoryRow, 'id' | 'fingerprint'>[],
 ): Promise<void> {
   return updateRows(session, directories, fingerprints);
 }
 
 export async function insertUnknownDirectories(
   session: Session,
-  rows: readonly (NewDirectory & { id: number })[],
+  rows: readonly NewDirectory[],
 ): Promise<void> {
   const isListed = isInList(
     directories.id,

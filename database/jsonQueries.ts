@@ -60,6 +60,14 @@ export function listObjects<Value extends object>(
   );
 }
 
+/** `query` is an aggregate without GROUP BY, which always has one row. */
+export function getObject<Value extends object>(
+  session: Session,
+  query: ColumnQuery<Value>,
+): Promise<Value> {
+  return getJsonValue(session, query.getSQL());
+}
+
 /** Encodes rows that all have the same keys as arrays, which SQLite indexes faster than objects. */
 function encodeRows(
   table: SQLiteTable,

@@ -1,0 +1,44 @@
+import type { DataTopic } from '@/database/database';
+import {
+  listMoveSourceIds,
+  listMoveTargetIds,
+  listTrackIdentities,
+  mergeTracks,
+  type TrackIdentity,
+} from '@/database/movedTracks';
+import { relinkPlaylistItems } from '@/database/playlistItems';
+import { relinkSavedQueue } from '@/database/savedQueue';
+import type { TrackId } from '@/database/track';
+
+import type { TrackRelinks } from '../library';
+import { matchMovedTracks } from './matchMovedTracks';
+import type { ScanContext } from './scanContext';
+import { runTrackTransaction } from './trackTransaction';
+
+const RELINK_TOPICS: readonly DataTopic[] = ['library', 'favorites', 'history', 'playlists'];
+
+/** Transfers everything that refers to a moved or renamed file to the track at its new path. */
+export async function relinkTracks(
+  context: Pick<ScanContext, 'database' | 'slicer'>,
+): Promise<TrackRelinks> {
+  const { database, slicer } = context;
+  const loadIdentities = (trackIds: readonly TrackId[]): Promise<TrackIdentity[]> =>
+    slicer.flatMapChunks(trackIds, (chunk) => listTrackIdentities(database.session, chunk));
+
+  const sources = await loadIdentities(await listMoveSourceIds(database.session));
+  if (sources.length === 0) return new Map();
+
+  const targets = await loadIdentities(await listMoveTargetIds(database.session));
+  const moves = await matchMovedTracks(slicer, sources, targets);
+  const relinks = new Map(moves);
+  if (relinks.size === 0) return relinks;
+
+  await runTrackTransaction(context, RELINK_TOPICS, async ({ session, changeTracks }) => {
+    await relinkSavedQueue(session, relinks);
+    await slicer.forEachChunk(moves, async (chunk) => {
+      await relinkPlaylistItems(session, new Map(chunk));
+      await changeTracks(chunk.flat(), () => mergeTracks(session, chunk));
+    });
+  });
+  return relinks;
+}

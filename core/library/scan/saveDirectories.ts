@@ -1,0 +1,41 @@
+import type { Session } from '@/database/database';
+import {
+  insertUnknownDirectories,
+  setDirectoryFingerprints,
+  type NewDirectory,
+} from '@/database/directories';
+import { INTERNAL_VOLUME_ID } from '@/services/mediaIndex';
+
+import { getDirectoryId } from '../ids';
+import { createSortKey, normalizeText } from '../normalizeText';
+import { getBaseName, getParentPath, ROOT_PATH } from '../paths';
+import type { IndexedDirectory } from './changedDirectories';
+
+function createDirectoryRow(path: string): NewDirectory {
+  const isRoot = path === ROOT_PATH;
+  return {
+    id: getDirectoryId(path),
+    parentId: isRoot ? null : getDirectoryId(getParentPath(path)),
+    path,
+    collapsedPath: path,
+    depth: isRoot ? 0 : path.split('/').length,
+    // The internal volume precedes the removable ones.
+    nameKey: path === INTERNAL_VOLUME_ID ? '' : createSortKey(normalizeText(getBaseName(path))),
+  };
+}
+
+/** Stores each directory's fingerprint, creating the directory and its ancestors where they are new. */
+export async function saveDirectories(
+  session: Session,
+  directories: readonly IndexedDirectory[],
+): Promise<void> {
+  const paths = new Set([ROOT_PATH]);
+  for (const directory of directories) {
+    for (let { path } = directory; !paths.has(path); path = getParentPath(path)) paths.add(path);
+  }
+  await insertUnknownDirectories(session, [...paths].map(createDirectoryRow));
+  await setDirectoryFingerprints(
+    session,
+    directories.map(({ path, fingerprint }) => ({ id: getDirectoryId(path), fingerprint })),
+  );
+}

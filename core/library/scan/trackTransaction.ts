@@ -1,0 +1,50 @@
+import { AGGREGATE_KINDS, listAggregateIds } from '@/database/aggregateIds';
+import type { DataTopic, Session } from '@/database/database';
+import type { TrackId } from '@/database/track';
+
+import { refreshAggregates, type StaleIds } from './refreshAggregates';
+import type { ScanContext } from './scanContext';
+import type { TimeSlicer } from './timeSlicer';
+
+export interface TrackTransaction {
+  session: Session;
+  slicer: TimeSlicer;
+  /** Runs `write`, which inserts, updates or deletes the tracks. Does nothing without any. */
+  changeTracks(trackIds: readonly TrackId[], write: () => Promise<void>): Promise<void>;
+}
+
+/**
+ * Runs a transaction that ends by recomputing the directories, albums and artists to which the changed
+ * tracks belonged before or after. So every committed state is consistent, wherever a scan stops.
+ */
+export function runTrackTransaction(
+  { database, slicer }: Pick<ScanContext, 'database' | 'slicer'>,
+  topics: readonly DataTopic[],
+  operation: (transaction: TrackTransaction) => Promise<void>,
+): Promise<void> {
+  return database.runTransaction(topics, async (session) => {
+    const staleIds: StaleIds = {
+      directories: new Set(),
+      albumGroups: new Set(),
+      albums: new Set(),
+      artists: new Set(),
+    };
+
+    async function markAggregatesStale(trackIds: readonly TrackId[]): Promise<void> {
+      const ids = await listAggregateIds(session, trackIds);
+      for (const kind of AGGREGATE_KINDS) ids[kind].forEach((id) => staleIds[kind].add(id));
+    }
+
+    await operation({
+      session,
+      slicer,
+      async changeTracks(trackIds, write) {
+        if (trackIds.length === 0) return;
+        await markAggregatesStale(trackIds);
+        await write();
+        await markAggregatesStale(trackIds);
+      },
+    });
+    await refreshAggregates(session, slicer, staleIds);
+  });
+}

@@ -1,0 +1,47 @@
+import { sql } from 'drizzle-orm';
+
+import type { Artist } from './artists';
+import { selectCommonestSpelling } from './commonestSpelling';
+import { selectCredits } from './credits';
+import type { Session } from './database';
+import { insertRows, isInList, jsonObject, listObjects } from './jsonQueries';
+import { artists, type ArtistRow } from './schema/artists';
+
+/** Sums up the available tracks of each artist. An artist without any is left out. */
+export function computeArtistTotals(
+  session: Session,
+  artistIds: readonly number[],
+): Promise<Artist[]> {
+  const id = sql<number>`credit.artist_id`;
+  const fields = {
+    id,
+    name: selectCommonestSpelling<string | null>(
+      sql`name`,
+      selectCredits((artistId) => sql`${artistId} = ${id}`),
+    ),
+    albumCount: sql<number>`count(distinct own_album_id)`,
+    trackCount: sql<number>`count(distinct track_id)`,
+    // The cover of an artist's own album is preferred to that of a compilation.
+    artworkTrackId: sql<number>`coalesce(
+      min(track_id) filter (where has_artwork and own_album_id is not null),
+      min(track_id) filter (where has_artwork),
+      min(track_id) filter (where own_album_id is not null),
+      min(track_id))`,
+  };
+  return listObjects(
+    session,
+    session
+      .select(jsonObject(fields))
+      .from(sql`${selectCredits((artistId) => isInList(artistId, artistIds))} as credit`)
+      .groupBy(id),
+  );
+}
+
+export async function replaceArtists(
+  session: Session,
+  artistIds: readonly number[],
+  rows: readonly ArtistRow[],
+): Promise<void> {
+  await session.delete(artists).where(isInList(artists.id, artistIds));
+  await insertRows(session, artists, rows);
+}
