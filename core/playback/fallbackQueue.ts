@@ -1,0 +1,34 @@
+import { listTrackIds } from '@/core/library/listTrackIds';
+
+import type { PlaybackDependencies } from './playbackDependencies';
+import { resolvePlayRequest } from './playRequest';
+import type { QueueModel } from './queueModel';
+import type { QueuePlayer } from './queuePlayer';
+
+type Dependencies = PlaybackDependencies<
+  'database' | 'playbackStore' | 'scanStore' | 'scheduler' | 'settingsStore'
+>;
+
+/**
+ * Readies the local music for a stalled stream: the last queue, else a shuffle of the library.
+ * Resolves to false when there is none.
+ */
+export async function prepareFallbackQueue(
+  { database, playbackStore, scanStore, scheduler, settingsStore }: Dependencies,
+  { model, queuePlayer }: { model: QueueModel; queuePlayer: QueuePlayer },
+): Promise<boolean> {
+  const hasQueue = (): boolean => playbackStore.getState().currentEntryId !== null;
+  if (scanStore.getState().permissionStatus !== 'granted') return false;
+  if (hasQueue()) return true;
+
+  const origin = { type: 'library' } as const;
+  const listOptions = { sortOrders: settingsStore.getState(), nowMs: scheduler.getTimeMs() };
+  const trackIds = await listTrackIds(database.session, origin, listOptions);
+  // During the query, the listener may have queued other music or stopped the radio.
+  if (hasQueue() || playbackStore.getState().radio.status !== 'stalled') return hasQueue();
+
+  const { shortTrackIds } = model.getState();
+  const snapshot = resolvePlayRequest({ trackIds, origin, isShuffled: true }, shortTrackIds);
+  if (snapshot !== null) queuePlayer.loadSnapshot(snapshot);
+  return hasQueue();
+}

@@ -1,0 +1,78 @@
+import { createRadioDriver, type RadioDriver } from '@/core/radio/radioDriver';
+
+import { createCommandBuffer, type CommandBuffer } from './commandBuffer';
+import { startDucking } from './ducking';
+import { prepareFallbackQueue } from './fallbackQueue';
+import type { PlaybackDependencies } from './playbackDependencies';
+import { getSourceStation } from './playbackSource';
+import { createQueueModel, type QueueModel } from './queueModel';
+import { createQueuePlayer, type QueuePlayer } from './queuePlayer';
+import { createTransport, type Transport } from './transport';
+
+/** The two sources of sound, and the transport that lets at most one of them play. */
+export interface PlaybackController {
+  model: QueueModel;
+  queuePlayer: QueuePlayer;
+  radio: RadioDriver;
+  transport: Transport;
+  /** At launch, waits for the saved track. */
+  transportCommands: CommandBuffer;
+  /** At launch, waits for the whole saved queue. */
+  queueCommands: CommandBuffer;
+  hasSource(): boolean;
+}
+
+const RADIO_EVENT_TYPES = { playing: 'resume', paused: 'pause', interrupted: 'interrupt' } as const;
+
+export function createPlaybackController(dependencies: PlaybackDependencies): PlaybackController {
+  const { errorReporter, playbackStore } = dependencies;
+  const transportCommands = createCommandBuffer();
+  const queueCommands = createCommandBuffer();
+  const model = createQueueModel(dependencies);
+
+  const queuePlayer = createQueuePlayer(dependencies, {
+    model,
+    queueCommands,
+    onStop() {
+      if (playbackStore.getState().radio.status === 'idle') transport.requestPause();
+      else radio.dispatchEvent({ type: 'fallbackStopped' });
+    },
+  });
+
+  const radio = createRadioDriver(dependencies, {
+    onChange(state) {
+      playbackStore.setState({ radio: state });
+      updateOutputs();
+    },
+    onStop: () => transport.requestPause(),
+    onStall: () =>
+      queueCommands.runCommand(() => {
+        prepareFallbackQueue(dependencies, { model, queuePlayer })
+          .then((isReady) => isReady && radio.dispatchEvent({ type: 'fallbackStarted' }))
+          .catch((error: unknown) => errorReporter.logError('prepareFallbackQueue', error));
+      }),
+  });
+
+  const transport = createTransport(dependencies, (status) => {
+    updateOutputs();
+    playbackStore.setState({ isPlaying: status === 'playing' || status === 'requestingFocus' });
+    if (status !== 'requestingFocus') radio.dispatchEvent({ type: RADIO_EVENT_TYPES[status] });
+  });
+
+  function updateOutputs(): void {
+    const canSound = transport.getStatus() === 'playing';
+    queuePlayer.setPlaying(canSound && getSourceStation(playbackStore.getState()) === null);
+    radio.updateOutput(canSound);
+  }
+
+  function hasSource(): boolean {
+    const state = playbackStore.getState();
+    return state.currentEntryId !== null || state.radio.status !== 'idle';
+  }
+
+  startDucking(dependencies, (gain) => {
+    queuePlayer.setDuckingGain(gain);
+    radio.setDuckingGain(gain);
+  });
+  return { model, queuePlayer, radio, transport, transportCommands, queueCommands, hasSource };
+}
