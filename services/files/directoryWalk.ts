@@ -1,5 +1,5 @@
 import type { MediaFile } from '../mediaIndex';
-import { isAudioFileName } from './fileNames';
+import { isAudioFileName, isTrashDirectoryName } from './fileNames';
 
 export interface FileStats {
   modifiedAtMs: number;
@@ -15,7 +15,6 @@ export interface DirectoryEntry {
 
 export type ListDirectory = (directoryPath: string) => DirectoryEntry[] | Promise<DirectoryEntry[]>;
 
-const TRASH_DIRECTORY_PREFIX = '.Trash';
 const NO_MEDIA_FILE_NAME = '.nomedia';
 
 /**
@@ -35,7 +34,7 @@ export async function walkAudioFiles(
     for (const entry of entries) {
       const path = `${directoryPath}/${entry.name}`;
       if (entry.isDirectory) {
-        if (!entry.name.startsWith(TRASH_DIRECTORY_PREFIX)) await visitDirectory(path);
+        if (!isTrashDirectoryName(entry.name)) await visitDirectory(path);
       } else if (isAudioFileName(entry.name)) {
         const stats = await entry.readStats();
         if (stats) mediaFiles.push(createMediaFile(path, stats));

@@ -11,6 +11,10 @@ export function isAudioFileName(fileName: string): boolean {
   return AUDIO_EXTENSION_PATTERN.test(fileName) && !fileName.startsWith(APPLE_DOUBLE_PREFIX);
 }
 
+export function isTrashDirectoryName(directoryName: string): boolean {
+  return directoryName.startsWith('.Trash');
+}
+
 /** Returns the preferred cover image among one directory's `fileNames`, in its own letter case. */
 export function findCoverFileName(fileNames: readonly string[]): string | null {
   const lowercaseNames = fileNames.map((fileName) => fileName.toLowerCase());
