@@ -4,7 +4,7 @@ import { startEqualizer } from '@/core/equalizer/eqConfiguration';
 import { createLibrary } from '@/core/library/createLibrary';
 import { createRecordLoaders } from '@/core/library/recordLoaders';
 import { createPlayback } from '@/core/playback/createPlayback';
-import { openDatabase } from '@/database/openDatabase';
+import { openDatabase, toDatabaseOpenError } from '@/database/openDatabase';
 import { createPlaybackStore } from '@/store/playbackStore';
 import { createQueryClient } from '@/store/queryClient';
 import { createScanStore } from '@/store/scanStore';
@@ -17,10 +17,16 @@ export async function startRuntime({
   errorReporter,
 }: Pick<Runtime, 'services' | 'errorLog' | 'errorReporter'>): Promise<Runtime> {
   const database = await openDatabase(services.databaseFile);
+  const settingsStore = await loadSettingsStore(database, errorReporter).catch(
+    async (error: unknown) => {
+      await database.close();
+      throw toDatabaseOpenError(error);
+    },
+  );
   const state = {
     database,
     errorReporter,
-    settingsStore: await loadSettingsStore(database, errorReporter),
+    settingsStore,
     scanStore: createScanStore(),
     playbackStore: createPlaybackStore(),
   };

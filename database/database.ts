@@ -21,6 +21,8 @@ export interface Database {
     operation: (session: Session) => Promise<Result>,
   ): Promise<Result>;
   subscribe: Subscribe<readonly DataTopic[]>;
+  /** Closes the connection after the pending transactions. */
+  close(): Promise<void>;
 }
 
 export async function runAtomically<Result>(
@@ -52,6 +54,7 @@ export function createDatabase(connection: SqlConnection): Database {
   return {
     session,
     subscribe: changes.subscribe,
+    close: () => lastTransaction.then(() => connection.close()),
     runTransaction<Result>(
       topics: readonly DataTopic[],
       operation: (session: Session) => Promise<Result>,

@@ -34,6 +34,12 @@ export function isCorruptionError(error: unknown): boolean {
   );
 }
 
+export function toDatabaseOpenError(error: unknown): DatabaseOpenError {
+  if (error instanceof DatabaseOpenError) return error;
+  const failure = isCorruptionError(error) ? 'corrupt' : 'unavailable';
+  return new DatabaseOpenError(failure, `cause=${String(error)}`);
+}
+
 /** The schema version is the number of applied migrations, kept in `PRAGMA user_version`. */
 async function prepareSchema(connection: SqlConnection): Promise<void> {
   const [versionRow] = await connection.executeQuery('PRAGMA user_version', []);
@@ -60,8 +66,6 @@ export async function openDatabase(databaseFile: DatabaseFile): Promise<Database
     return createDatabase(connection);
   } catch (error) {
     await Promise.allSettled([connection?.close()]);
-    if (error instanceof DatabaseOpenError) throw error;
-    const failure = isCorruptionError(error) ? 'corrupt' : 'unavailable';
-    throw new DatabaseOpenError(failure, `cause=${String(error)}`);
+    throw toDatabaseOpenError(error);
   }
 }

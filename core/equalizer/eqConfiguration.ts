@@ -2,7 +2,8 @@ import type { StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import type { Settings } from '@/core/settings/settings';
-import type { EqBand, EqConfiguration, EqEngine } from '@/services/eqEngine';
+import type { EqConfiguration, EqEngine } from '@/services/eqEngine';
+import { getResponseDb } from '@/services/eqResponse';
 
 import { getActiveGains, type EqSettings } from './activePreset';
 import { BAND_FREQUENCIES_HZ, type BandCount } from './bands';
@@ -12,23 +13,6 @@ const QUALITY_FACTORS: Record<BandCount, number> = { 5: 0.67, 10: 1.41 };
 const SAMPLE_RATES_HZ = [44_100, 48_000];
 /** 20 Hz to 20 kHz, in steps of a twelfth of an octave. */
 const PROBE_FREQUENCIES_HZ = Array.from({ length: 120 }, (_, index) => 20 * 2 ** (index / 12));
-
-/** The magnitude response of a cascade of peaking biquads. */
-function getResponseDb(
-  bands: EqBand[],
-  qualityFactor: number,
-  frequencyHz: number,
-  sampleRateHz: number,
-): number {
-  const warpFrequency = (hertz: number): number => Math.tan((Math.PI * hertz) / sampleRateHz);
-
-  return bands.reduce((responseDb, band) => {
-    const ratio = warpFrequency(frequencyHz) / warpFrequency(band.frequencyHz);
-    const detuning = (qualityFactor * (ratio - 1 / ratio)) ** 2;
-    const gain = 10 ** (band.gainDb / 20);
-    return responseDb + 10 * Math.log10((detuning + gain) / (detuning + 1 / gain));
-  }, 0);
-}
 
 export function createEqConfiguration(settings: EqSettings): EqConfiguration {
   const gainsDb = getActiveGains(settings);

@@ -1,6 +1,11 @@
 /** An event that the listener is told about. The interface maps each one to a message. */
 export type Notice =
-  'unplayableFile' | 'noPlayableTracks' | 'streamUnavailable' | 'scanFailed' | 'saveFailed';
+  | 'unplayableFile'
+  | 'noPlayableTracks'
+  | 'onlyShortTracks'
+  | 'streamUnavailable'
+  | 'scanFailed'
+  | 'saveFailed';
 
 export interface ErrorReporter {
   /** Appends to the on-device error log. `operation` is the name of the function that failed. */

@@ -34,6 +34,8 @@ function createSortSchema<Key extends SortSettingKey>(key: Key): z.ZodMiniType<S
 
 /** The second argument of each `catch` is the default, used when the stored field is invalid. */
 const settingsSchema = z.object({
+  isOnboardingComplete: z.catch(z.boolean(), false),
+
   isCrossfadeEnabled: z.catch(z.boolean(), false),
   crossfadeSeconds: z.catch(createIntegerSchema(CROSSFADE_SECONDS_RANGE), 4),
   isResumeEnabled: z.catch(z.boolean(), true),
