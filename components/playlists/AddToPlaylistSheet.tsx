@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
+import { Sheet } from '@/components/ui/Sheet';
+import { RADIUS, SIZES, SPACING } from '@/constants/tokens';
+import type { TrackSource } from '@/core/library/trackSource';
+import type { Playlist } from '@/database/schema/playlists';
+import { usePlaylistCounts, usePlaylists } from '@/hooks/usePlaylists';
+
+import { PlaylistCover } from './PlaylistCover';
+import { useAddToPlaylist } from './useAddToPlaylist';
+
+interface AddToPlaylistSheetProps {
+  trackSource: TrackSource;
+  onClose: () => void;
+}
+
+function PlaylistRow({
+  playlist,
+  onPress,
+}: {
+  playlist: Playlist;
+  onPress: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const counts = usePlaylistCounts(playlist.id);
+
+  return (
+    <ListRow
+      title={playlist.name}
+      subtitle={counts && t('common.trackCount', { count: counts.trackCount })}
+      leading={
+        <PlaylistCover playlistId={playlist.id} size={SIZES.rowArtwork} radius={RADIUS.tile} />
+      }
+      onPress={onPress}
+    />
+  );
+}
+
+export function AddToPlaylistSheet({
+  trackSource,
+  onClose,
+}: AddToPlaylistSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const playlists = usePlaylists();
+  const { addToPlaylist, addToNewPlaylist } = useAddToPlaylist(trackSource);
+
+  const choosePlaylist = (playlist: Playlist | null): void => {
+    onClose();
+    if (playlist) addToPlaylist(playlist);
+    else addToNewPlaylist();
+  };
+
+  return (
+    <Sheet title={t('playlists.addTo')} hasOwnScrolling onClose={onClose}>
+      <FlatList
+        data={playlists}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={
+          <ListRow
+            title={t('playlists.new')}
+            leading={<IconTile icon="add" isHighlighted />}
+            onPress={() => choosePlaylist(null)}
+          />
+        }
+        renderItem={({ item }) => (
+          <PlaylistRow playlist={item} onPress={() => choosePlaylist(item)} />
+        )}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingVertical: SPACING.sm },
+});

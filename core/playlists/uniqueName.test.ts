@@ -1,0 +1,20 @@
+import { describe, expect, it } from 'vitest';
+
+import { createUniqueName } from './uniqueName';
+
+describe('createUniqueName', () => {
+  it('trims an unused name', () => {
+    expect(createUniqueName('  Drive ', ['Focus'])).toBe('Drive');
+  });
+
+  it('numbers a name that is in use in any letter case', () => {
+    expect(createUniqueName('Drive', ['DRIVE', 'drive (2)'])).toBe('Drive (3)');
+  });
+
+  it('truncates to 60 characters, the number included, without splitting one', () => {
+    const longName = '🎵'.repeat(70);
+
+    expect(createUniqueName(longName, [])).toBe('🎵'.repeat(60));
+    expect(createUniqueName(longName, ['🎵'.repeat(60)])).toBe(`${'🎵'.repeat(56)} (2)`);
+  });
+});
