@@ -18,7 +18,18 @@ export interface LiveStream {
 const BURST_MS = 4000;
 const WRITE_INTERVAL_MS = 100;
 
-/** Serves `audio` in an endless loop, paced and framed as an Icecast mount is. */
+/** Starts a body as Icecast does: with no length and no chunks, it ends with its connection. */
+export function sendStreamHeaders(response: ServerResponse, contentType: string): void {
+  response.removeHeader('Transfer-Encoding');
+  response.writeHead(200, {
+    'Content-Type': contentType,
+    'Cache-Control': 'no-store',
+    Connection: 'close',
+  });
+  response.flushHeaders();
+}
+
+/** Serves `audio` in an endless loop, paced as an Icecast mount is. */
 export function createLiveStream({ bytes, durationMs }: StreamAudio): LiveStream {
   const responses = new Set<ServerResponse>();
   let rate = 1;
@@ -41,13 +52,7 @@ export function createLiveStream({ bytes, durationMs }: StreamAudio): LiveStream
       }
     };
 
-    response.removeHeader('Transfer-Encoding');
-    response.writeHead(200, {
-      'Content-Type': 'audio/mpeg',
-      'Cache-Control': 'no-store',
-      Connection: 'close',
-    });
-    response.flushHeaders();
+    sendStreamHeaders(response, 'audio/mpeg');
     writeElapsedAudio();
 
     const intervalId = setInterval(writeElapsedAudio, WRITE_INTERVAL_MS);

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import type { Permission } from '../browser/permissions';
+import { ModalDialog } from './ModalDialog';
+
+interface PermissionPromptProps {
+  permission: Permission;
+  question: string;
+}
+
+export function PermissionPrompt({
+  permission,
+  question,
+}: PermissionPromptProps): ReactElement | null {
+  const { answerPrompt } = useStore(permission.store);
+  if (answerPrompt === null) return null;
+
+  return (
+    <ModalDialog label={question} variant="prompt" onCancel={() => answerPrompt(false)}>
+      <p>{question}</p>
+      <button onClick={() => answerPrompt(true)}>Allow</button>
+      <button onClick={() => answerPrompt(false)}>Don’t allow</button>
+    </ModalDialog>
+  );
+}

@@ -1,0 +1,5 @@
+import type { SimulatedDevice } from '../browser/simulatedDevice';
+
+export interface DeviceProps {
+  device: SimulatedDevice;
+}

@@ -1,0 +1,45 @@
+import { expect, type Page } from '@playwright/test';
+
+import { getPermissionStorageKey } from '@/dev/browser/permissions';
+import { ROUTES } from '@/dev/server/protocol';
+
+const SCAN_PROGRESS_PATTERN = /^(Looking for|Scanning|Finding|Reading tags)/;
+
+/** Starts and restarts the app. */
+export class AppDriver {
+  constructor(
+    private readonly page: Page,
+    readonly url: string,
+  ) {}
+
+  /** The first launch after installation, which shows Onboarding. */
+  async openFresh() {
+    await this.page.goto(`${this.url}/#frameless`);
+    await this.waitForLaunch();
+  }
+
+  /** A first launch with the media permission granted. Resolves when every tag has been read. */
+  async openScanned() {
+    await this.page.addInitScript((storageKey) => {
+      if (location.protocol === 'http:') localStorage[storageKey] ??= 'granted';
+    }, getPermissionStorageKey('media'));
+    await this.runScan(() => this.openFresh());
+  }
+
+  /** Force-quits and reopens: the database, the settings and the permissions remain. */
+  async restart() {
+    await this.page.reload();
+    await this.waitForLaunch();
+  }
+
+  /** Runs `startScan`, such as a tap on Rescan, and waits for the end of the scan that it starts. */
+  async runScan(startScan: () => Promise<unknown>) {
+    const listing = this.page.waitForResponse(`**${ROUTES.audioFiles}`, { timeout: 0 });
+    await Promise.all([listing, startScan()]);
+    await expect(this.page.getByText(SCAN_PROGRESS_PATTERN)).toHaveCount(0);
+  }
+
+  private waitForLaunch() {
+    return this.page.locator('#root').getByRole('button').first().waitFor();
+  }
+}
