@@ -3,7 +3,7 @@ import { keepPreviousData, useQuery, type QueryKey } from '@tanstack/react-query
 import { useRuntime } from '@/contexts/RuntimeContext';
 import type { DataTopic, Session } from '@/database/database';
 
-interface DatabaseQueryOptions<Result> {
+export interface DatabaseQueryOptions<Result> {
   /** Holds every value on which `read` depends. */
   queryKey: QueryKey;
   topics: readonly DataTopic[];
