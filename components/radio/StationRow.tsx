@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { joinDetails } from '@/components/library/joinDetails';
+import { SwipeableRow } from '@/components/reorder/SwipeableRow';
+import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
+import { IconButton } from '@/components/ui/IconButton';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
+import { useFormatters } from '@/contexts/FormattersContext';
+import { useOverlay } from '@/contexts/OverlayContext';
+import { useRuntime } from '@/contexts/RuntimeContext';
+import type { RadioStation } from '@/database/schema/radioStations';
+import { useCurrentTimeMs } from '@/hooks/useCurrentTimeMs';
+import { useStationActions } from '@/hooks/useStations';
+import { usePlaybackState } from '@/hooks/useStores';
+
+import { formatRadioStatus } from './formatRadioStatus';
+import { StationDialog } from './StationDialog';
+
+export function StationRow({ station }: { station: RadioStation }): ReactElement {
+  const { t } = useTranslation();
+  const { formatElapsedTime } = useFormatters();
+  const { showOverlay } = useOverlay();
+  const { playback } = useRuntime();
+  const { removeStation } = useStationActions();
+  const nowMs = useCurrentTimeMs();
+  const activeRadio = usePlaybackState(({ radio }) =>
+    radio.status !== 'idle' && radio.station.id === station.id ? radio : null,
+  );
+
+  const { name, lastPlayedAtMs } = station;
+  const { host } = new URL(station.url);
+  const lastPlayedText =
+    lastPlayedAtMs && t('radio.lastPlayed', { time: formatElapsedTime(nowMs - lastPlayedAtMs) });
+  const details = activeRadio ? [formatRadioStatus(t, activeRadio), host] : [host, lastPlayedText];
+
+  const editAction: SheetAction = {
+    icon: 'edit',
+    label: t('common.edit'),
+    onPress: () => showOverlay((close) => <StationDialog station={station} onClose={close} />),
+  };
+  const deleteAction: SheetAction = {
+    icon: 'delete',
+    label: t('common.delete'),
+    isDestructive: true,
+    onPress: () => removeStation(station),
+  };
+  const showActions = (): void =>
+    showOverlay((close) => (
+      <ActionSheet
+        title={name}
+        subtitle={host}
+        leading={<IconTile icon="radio" />}
+        actions={[editAction, deleteAction]}
+        onClose={close}
+      />
+    ));
+
+  return (
+    <SwipeableRow startAction={editAction} endAction={deleteAction}>
+      <ListRow
+        title={name}
+        subtitle={joinDetails(details)}
+        titleColor={activeRadio ? 'primary' : undefined}
+        isMultiline
+        leading={
+          <IconTile
+            icon={activeRadio ? 'graphic-eq' : 'radio'}
+            isHighlighted={activeRadio !== null}
+          />
+        }
+        trailing={
+          <IconButton
+            icon="more-vert"
+            color="onSurfaceVariant"
+            label={t('common.moreOptionsFor', { name })}
+            onPress={showActions}
+          />
+        }
+        onPress={() => playback.playStation(station)}
+        onLongPress={showActions}
+      />
+    </SwipeableRow>
+  );
+}

@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+
+import { useRuntime } from '@/contexts/RuntimeContext';
+import { useSnackbar } from '@/contexts/SnackbarContext';
+import { saveStation, type StationErrors, type StationInput } from '@/core/radio/stations';
+import { deleteStation, listStations, upsertStation } from '@/database/radioStations';
+import type { RadioStation } from '@/database/schema/radioStations';
+
+import { useDatabaseQuery } from './useDatabaseQuery';
+import { useSaveAction } from './useSaveAction';
+
+interface StationActions {
+  /** Resolves to the errors of invalid input. Rejects when the write fails. */
+  submitStation: (input: StationInput) => Promise<StationErrors | null>;
+  removeStation: (station: RadioStation) => void;
+}
+
+export function useStations(): RadioStation[] | undefined {
+  return useDatabaseQuery({ queryKey: ['listStations'], topics: ['stations'], read: listStations });
+}
+
+export function useStationActions(): StationActions {
+  const { t } = useTranslation();
+  const { database, services } = useRuntime();
+  const { showSnackbar } = useSnackbar();
+  const runSave = useSaveAction();
+
+  const restoreStation = (station: RadioStation): void =>
+    void runSave('upsertStation', () =>
+      database.runTransaction(['stations'], (session) => upsertStation(session, station)),
+    );
+
+  return {
+    submitStation: (input) =>
+      database.runTransaction(['stations'], (session) =>
+        saveStation(session, input, services.scheduler.getTimeMs()),
+      ),
+    removeStation: (station) =>
+      void runSave('deleteStation', async () => {
+        await database.runTransaction(['stations'], (session) =>
+          deleteStation(session, station.id),
+        );
+        showSnackbar(t('radio.stationDeleted', { name: station.name }), {
+          label: t('common.undo'),
+          onPress: () => restoreStation(station),
+        });
+      }),
+  };
+}
