@@ -6,7 +6,7 @@ import { useRequiredContext } from './useRequiredContext';
 
 export interface Theme extends Palette {
   isRightToLeft: boolean;
-  /** The system's font scale, limited to MAX_FONT_SCALE. */
+  /** The system's font scale, from 1 to MAX_FONT_SCALE. */
   fontScale: number;
   /** The height of a two-line ListRow at fontScale. */
   rowHeight: number;

@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Surface } from '@/components/ui/Surface';
@@ -26,7 +25,7 @@ const MIN_LARGE_TITLE_WIDTH = 350;
 export function TabLayout({ title, header, children }: TabLayoutProps): ReactElement {
   const { t } = useTranslation();
   const { openScreen } = useAppNavigation();
-  const isNarrow = useSafeAreaFrame().width / useTheme().fontScale < MIN_LARGE_TITLE_WIDTH;
+  const isNarrow = useWindowDimensions().width / useTheme().fontScale < MIN_LARGE_TITLE_WIDTH;
 
   return (
     <View style={styles.screen}>

@@ -1,8 +1,7 @@
 import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useContext, type ReactElement } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 
 import type { GlassMaterial } from '@/constants/themes/palette';
 import { DURATIONS_MS } from '@/constants/tokens';
@@ -29,7 +28,7 @@ export function Backdrop({ style, children, ...viewProps }: ViewProps): ReactEle
 function GlassLayers({ glass }: { glass: GlassMaterial }): ReactElement {
   const artworkUri = useContext(BackdropContext);
   // The height of the app, not of the screen, so that nested backdrops line up.
-  const { height } = useSafeAreaFrame();
+  const { height } = useWindowDimensions();
   const styles = useStyles();
 
   if (artworkUri === null) {

@@ -4,12 +4,13 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACING } from '@/constants/tokens';
+import { useOverlayPhase } from '@/contexts/OverlayPhaseContext';
 
 import { Button, type ButtonProps } from './Button';
 import { ModalFrame } from './ModalFrame';
 import { Surface } from './Surface';
 import { Text } from './Text';
-import { useOverlayProgress } from './useOverlayProgress';
+import { useTransitionProgress } from './useTransitionProgress';
 
 interface DialogProps {
   title: string;
@@ -22,7 +23,7 @@ interface DialogProps {
 
 export function Dialog({ title, message, actions, onClose, children }: DialogProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const progress = useOverlayProgress();
+  const progress = useTransitionProgress(useOverlayPhase() !== 'closing');
   const zoomStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),
     transform: [{ scale: 0.92 + 0.08 * progress.get() }],

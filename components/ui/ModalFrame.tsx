@@ -1,9 +1,9 @@
-import { useContext, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
-import { OverlayPhaseContext } from '@/contexts/OverlayPhaseContext';
+import { useOverlayPhase } from '@/contexts/OverlayPhaseContext';
 import { useBackButton } from '@/hooks/useBackButton';
 
 import { createThemedStyles } from './createThemedStyles';
@@ -26,7 +26,7 @@ export function ModalFrame({
 }: ModalFrameProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isActive = useContext(OverlayPhaseContext) === 'active';
+  const isActive = useOverlayPhase() === 'active';
   const frameRef = useRef<View>(null);
   const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
 

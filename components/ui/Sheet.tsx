@@ -5,14 +5,15 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SIZES, SPACING } from '@/constants/tokens';
+import { useOverlayPhase } from '@/contexts/OverlayPhaseContext';
 
 import { createThemedStyles } from './createThemedStyles';
 import { Divider } from './Divider';
 import { ModalFrame } from './ModalFrame';
 import { Surface } from './Surface';
 import { Text } from './Text';
-import { useOverlayProgress } from './useOverlayProgress';
 import { useSwipeDown } from './useSwipeDown';
+import { useTransitionProgress } from './useTransitionProgress';
 
 export interface SheetProps {
   /** The accessible name, and the heading unless `header` replaces it. */
@@ -36,7 +37,7 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const progress = useOverlayProgress();
+  const progress = useTransitionProgress(useOverlayPhase() !== 'closing');
   const { offsetY, createGesture } = useSwipeDown(onClose);
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
@@ -57,7 +58,7 @@ export function Sheet({
             <GestureDetector gesture={createGesture()}>
               <View collapsable={false} style={styles.header}>
                 <View style={styles.handle} />
-                {header ?? (
+                {header || (
                   <Text role="heading" variant="detailTitle" numberOfLines={2} style={styles.title}>
                     {title}
                   </Text>

@@ -18,6 +18,8 @@ export const GLASS_PALETTE: Palette = {
     onPrimary: '#2b1a00',
     primaryContainer: '#ffffff2e',
     onPrimaryContainer: '#ffffff',
+    brand: '#ffbb54',
+    onBrand: '#3f2700',
     error: '#ffd2cc',
     errorContainer: '#8c1d18',
     onErrorContainer: '#ffdad6',

@@ -21,6 +21,8 @@ export type ColorRole =
   | 'onSurfaceVariant'
   | 'onPrimary'
   | 'onPrimaryContainer'
+  | 'brand'
+  | 'onBrand'
   | 'error'
   | 'onErrorContainer'
   | 'onInverseSurface'

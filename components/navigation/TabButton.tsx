@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { PressableSurface } from '@/components/ui/PressableSurface';
+import { Surface } from '@/components/ui/Surface';
+import { Text } from '@/components/ui/Text';
+import { MAX_BAR_FONT_SCALE, RADIUS, SPACING } from '@/constants/tokens';
+
+interface TabButtonProps {
+  icon: IconName;
+  label: string;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function TabButton({ icon, label, isSelected, onPress }: TabButtonProps): ReactElement {
+  return (
+    <PressableSurface
+      role="tab"
+      aria-label={label}
+      aria-selected={isSelected}
+      radius={RADIUS.card}
+      onPress={onPress}
+      style={styles.tab}
+    >
+      <View style={styles.indicator}>
+        {isSelected && (
+          <Surface tone="primaryContainer" radius={RADIUS.full} style={StyleSheet.absoluteFill} />
+        )}
+        <Icon name={icon} color={isSelected ? 'onPrimaryContainer' : 'onSurfaceVariant'} />
+      </View>
+      <Text
+        variant="tabLabel"
+        color={isSelected ? 'onSurface' : 'onSurfaceVariant'}
+        isCentered
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      >
+        {label}
+      </Text>
+    </PressableSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  tab: { flex: 1, gap: SPACING.xs, paddingTop: 10, paddingBottom: 2 },
+  indicator: {
+    width: '82%',
+    maxWidth: 64,
+    height: 32,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,68 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { ScreenFrame } from '@/components/navigation/ScreenFrame';
+import type { IconName } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
+import { MAX_BAR_FONT_SCALE, SIZES, SPACING } from '@/constants/tokens';
+
+import { OnboardingIllustration } from './OnboardingIllustration';
+
+const TOPIC_ICONS = {
+  directories: 'folder',
+  permission: 'audio-file',
+  fileSharing: 'devices',
+  import: 'file-download',
+  privacy: 'lock',
+} as const satisfies Record<string, IconName>;
+
+interface OnboardingLayoutProps {
+  topics: readonly (keyof typeof TOPIC_ICONS)[];
+  /** The buttons, which stay in view. */
+  children: ReactNode;
+}
+
+export function OnboardingLayout({ topics, children }: OnboardingLayoutProps): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <ScreenFrame>
+      <ScrollView tabIndex={0} contentContainerStyle={[styles.column, styles.content]}>
+        <View style={styles.illustration}>
+          <OnboardingIllustration />
+        </View>
+        <Text
+          role="heading"
+          variant="screenTitle"
+          isCentered
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={styles.title}
+        >
+          {t('onboarding.title')}
+        </Text>
+        {topics.map((topic) => (
+          <ListRow
+            key={topic}
+            isMultiline
+            height={SIZES.row}
+            leading={<IconTile icon={TOPIC_ICONS[topic]} shape="circle" />}
+            title={t(`onboarding.${topic}.title`)}
+            subtitle={t(`onboarding.${topic}.message`)}
+          />
+        ))}
+      </ScrollView>
+      <View style={[styles.column, styles.buttons]}>{children}</View>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { width: '100%', maxWidth: 480, alignSelf: 'center' },
+  content: { flexGrow: 1, justifyContent: 'center', padding: SPACING.sm },
+  illustration: { alignItems: 'center' },
+  title: { marginTop: SPACING.xl, marginBottom: SPACING.md, marginHorizontal: SPACING.md },
+  buttons: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
+});

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { getParentPath } from '@/core/library/paths';
+import { useDirectoryExclusion } from '@/hooks/useDirectoryExclusion';
+import { useDirectoryLabels } from '@/hooks/useDirectoryLabels';
+
+import { SettingRow } from './SettingRow';
+
+export function ExcludedDirectoryRow({ directoryPath }: { directoryPath: string }): ReactElement {
+  const { t } = useTranslation();
+  const { getDirectoryName, getDirectoryLocation } = useDirectoryLabels();
+  const setExcluded = useDirectoryExclusion();
+  const name = getDirectoryName(directoryPath);
+
+  return (
+    <SettingRow
+      icon="folder-off"
+      title={name}
+      subtitle={getDirectoryLocation(getParentPath(directoryPath))}
+      trailing={
+        <Button
+          variant="text"
+          label={t('excludedDirectories.include')}
+          aria-label={t('excludedDirectories.includeNamed', { name })}
+          onPress={() => setExcluded(directoryPath, false)}
+        />
+      }
+    />
+  );
+}

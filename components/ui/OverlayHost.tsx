@@ -1,0 +1,89 @@
+import { BlurTargetView } from 'expo-blur';
+import {
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { DURATIONS_MS } from '@/constants/tokens';
+import { BlurTargetContext } from '@/contexts/BlurTargetContext';
+import { OverlayContext, type OverlayController } from '@/contexts/OverlayContext';
+import { OverlayPhaseContext } from '@/contexts/OverlayPhaseContext';
+
+import { releaseFocus, type RestoreFocus } from './focus';
+import { SnackbarHost } from './SnackbarHost';
+
+interface Overlay {
+  id: number;
+  content: ReactNode;
+  isClosing: boolean;
+}
+
+/**
+ * Draws overlays and the snackbar above `children`. React Native's Modal is a separate window, in
+ * which Android cannot blur the app, the layout direction is lost, and the snackbar is covered.
+ */
+export function OverlayHost({ children }: PropsWithChildren): ReactElement {
+  const [overlays, setOverlays] = useState<readonly Overlay[]>([]);
+  const nextId = useRef(0);
+  const restoreFocus = useRef<RestoreFocus>(undefined);
+  const blurTarget = useRef<View>(null);
+  const activeOverlay = overlays.findLast(({ isClosing }) => !isClosing);
+  const isCovered = activeOverlay !== undefined;
+
+  const controller = useMemo<OverlayController>(
+    () => ({
+      showOverlay: (renderOverlay) => {
+        const id = nextId.current++;
+        const remove = (): void => setOverlays((all) => all.filter((other) => other.id !== id));
+        const close = (): void => {
+          setOverlays((all) =>
+            all.map((other) => (other.id === id ? { ...other, isClosing: true } : other)),
+          );
+          setTimeout(remove, DURATIONS_MS.exit);
+        };
+        const overlay = { id, content: renderOverlay(close), isClosing: false };
+        restoreFocus.current ??= releaseFocus();
+        setOverlays((all) => [...all, overlay]);
+      },
+    }),
+    [],
+  );
+
+  useEffect(() => {
+    if (isCovered) return;
+    restoreFocus.current?.();
+    restoreFocus.current = undefined;
+  }, [isCovered]);
+
+  return (
+    <OverlayContext value={controller}>
+      <BlurTargetView ref={blurTarget} style={styles.fill}>
+        <View aria-hidden={isCovered} inert={isCovered} collapsable={false} style={styles.fill}>
+          {children}
+        </View>
+      </BlurTargetView>
+      <BlurTargetContext value={blurTarget}>
+        {overlays.map((overlay) => {
+          const inactivePhase = overlay.isClosing ? 'closing' : 'covered';
+          const phase = overlay === activeOverlay ? 'active' : inactivePhase;
+          return (
+            <OverlayPhaseContext key={overlay.id} value={phase}>
+              {overlay.content}
+            </OverlayPhaseContext>
+          );
+        })}
+      </BlurTargetContext>
+      <SnackbarHost isAtTop={isCovered} />
+    </OverlayContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+
+import { useRuntime } from '@/contexts/RuntimeContext';
+import { useSnackbar } from '@/contexts/SnackbarContext';
+
+import { useDirectoryLabels } from './useDirectoryLabels';
+import { useSaveAction } from './useSaveAction';
+
+/** Returns a function that excludes or includes a directory, and confirms it with Undo. */
+export function useDirectoryExclusion(): (directoryPath: string, isExcluded: boolean) => void {
+  const { t } = useTranslation();
+  const { library } = useRuntime();
+  const { showSnackbar } = useSnackbar();
+  const { getDirectoryName } = useDirectoryLabels();
+  const saveChange = useSaveAction();
+
+  const saveExclusion = (directoryPath: string, isExcluded: boolean): Promise<boolean> =>
+    saveChange('setDirectoryExcluded', () =>
+      library.setDirectoryExcluded(directoryPath, isExcluded),
+    );
+
+  return async (directoryPath, isExcluded) => {
+    if (!(await saveExclusion(directoryPath, isExcluded))) return;
+    const name = getDirectoryName(directoryPath);
+    showSnackbar(t(`excludedDirectories.${isExcluded ? 'excluded' : 'included'}`, { name }), {
+      label: t('common.undo'),
+      onPress: () => void saveExclusion(directoryPath, !isExcluded),
+    });
+  };
+}
