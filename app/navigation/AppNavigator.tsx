@@ -19,8 +19,8 @@ import type { RootStackParams } from './routes';
 export function AppNavigator(): ReactElement | null {
   const { colors, isDark, isRightToLeft } = useTheme();
   const needsOnboarding = useNeedsOnboarding();
-  const containerRef = useNavigationContainerRef<RootStackParams>();
-  const appNavigation = useMemo(() => createAppNavigation(containerRef), [containerRef]);
+  const container = useNavigationContainerRef<RootStackParams>();
+  const appNavigation = useMemo(() => createAppNavigation(container), [container]);
   const navigationTheme = useMemo(
     () => ({
       ...DefaultTheme,
@@ -39,7 +39,7 @@ export function AppNavigator(): ReactElement | null {
           <OnboardingScreen />
         ) : (
           <NavigationContainer
-            ref={containerRef}
+            ref={container}
             theme={navigationTheme}
             direction={isRightToLeft ? 'rtl' : 'ltr'}
             documentTitle={{ enabled: false }}
