@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { RADIUS, SPACING } from '@/constants/tokens';
+import { useTheme } from '@/contexts/ThemeContext';
+
+import { createThemedStyles } from '../ui/createThemedStyles';
+
+interface LoadingRowProps {
+  /** Defaults to the theme's rowHeight. */
+  height?: number;
+}
+
+export function LoadingRow({ height }: LoadingRowProps): ReactElement {
+  const { rowHeight } = useTheme();
+
+  return <View style={[useStyles().block, { height: (height ?? rowHeight) - 2 * SPACING.sm }]} />;
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  block: {
+    marginVertical: SPACING.sm,
+    marginHorizontal: SPACING.md,
+    borderRadius: RADIUS.artwork,
+    backgroundColor: colors.surface,
+    opacity: 0.5,
+  },
+}));

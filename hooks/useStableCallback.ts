@@ -1,0 +1,13 @@
+import { useCallback, useLayoutEffect, useRef } from 'react';
+
+/** Returns a function that calls the latest `callback` and keeps its identity, for memoized rows. */
+export function useStableCallback<Parameters extends unknown[], Result>(
+  callback: (...parameters: Parameters) => Result,
+): (...parameters: Parameters) => Result {
+  const callbackRef = useRef(callback);
+  useLayoutEffect(() => {
+    callbackRef.current = callback;
+  });
+
+  return useCallback((...parameters) => callbackRef.current(...parameters), []);
+}
