@@ -1,0 +1,28 @@
+import { useMemo, type ReactElement } from 'react';
+
+import { AlbumSheet } from '@/components/albums/AlbumSheet';
+import { AlbumTrackList } from '@/components/albums/AlbumTrackList';
+import { SourceLayout } from '@/components/library/SourceLayout';
+import { useAlbumDiscs } from '@/hooks/useAlbums';
+import { useRecord } from '@/hooks/useRecord';
+import { useTrackList } from '@/hooks/useTrackList';
+
+import type { ScreenProps } from '../navigation/routes';
+
+export function AlbumScreen({ route }: ScreenProps<'Album'>): ReactElement {
+  const { albumId } = route.params;
+  const album = useRecord('album', albumId);
+  const discs = useAlbumDiscs(albumId);
+  const trackIds = useMemo(() => discs?.flatMap((disc) => disc.trackIds), [discs]);
+  const trackList = useTrackList({ origin: { type: 'album', albumId }, trackIds });
+
+  return (
+    <SourceLayout
+      trackList={trackList}
+      isUnavailable={album === null}
+      renderMenu={album && ((close) => <AlbumSheet album={album} onClose={close} />)}
+    >
+      {album && discs && <AlbumTrackList album={album} discs={discs} trackList={trackList} />}
+    </SourceLayout>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+
+import { ArtistHeader } from '@/components/artists/ArtistHeader';
+import { ArtistSheet } from '@/components/artists/ArtistSheet';
+import { SourceLayout } from '@/components/library/SourceLayout';
+import { TrackList } from '@/components/tracks/TrackList';
+import type { BrowsableTrackSource } from '@/core/library/trackSource';
+import { useArtistAlbumIds } from '@/hooks/useAlbums';
+import { useRecord } from '@/hooks/useRecord';
+import { useScrollLabel } from '@/hooks/useScrollLabel';
+import { useTrackIds } from '@/hooks/useTrackIds';
+import { useTrackList } from '@/hooks/useTrackList';
+
+import type { ScreenProps } from '../navigation/routes';
+
+export function ArtistScreen({ route }: ScreenProps<'Artist'>): ReactElement {
+  const { artistId } = route.params;
+  const trackSource: BrowsableTrackSource = { type: 'artist', artistId };
+  const artist = useRecord('artist', artistId);
+  const albumIds = useArtistAlbumIds(artistId);
+  const trackIds = useTrackIds(trackSource);
+  const trackList = useTrackList({ origin: trackSource, trackIds });
+  const getScrollLabel = useScrollLabel('track', 'year');
+
+  return (
+    <SourceLayout
+      trackList={trackList}
+      isUnavailable={artist === null}
+      renderMenu={artist && ((close) => <ArtistSheet artist={artist} onClose={close} />)}
+    >
+      {artist && albumIds && trackIds && (
+        <TrackList
+          trackList={trackList}
+          header={<ArtistHeader artist={artist} albumIds={albumIds} />}
+          appearance={{ omittedArtist: artist.name }}
+          getScrollLabel={getScrollLabel}
+        />
+      )}
+    </SourceLayout>
+  );
+}

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/constants/tokens';
+
+import { DETAIL_ARTWORK_SIZE } from '../library/DetailHeader';
+import { AlbumTile } from './AlbumTile';
+
+interface AlbumCarouselProps {
+  albumIds: readonly number[];
+}
+
+const CELL_PADDING = 6;
+
+export function AlbumCarousel({ albumIds }: AlbumCarouselProps): ReactElement {
+  return (
+    <FlatList
+      horizontal
+      data={albumIds}
+      keyExtractor={String}
+      renderItem={({ item: albumId }) => (
+        <View style={styles.cell}>
+          <AlbumTile albumId={albumId} width={DETAIL_ARTWORK_SIZE} caption="year" />
+        </View>
+      )}
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACING.md - CELL_PADDING },
+  cell: { paddingHorizontal: CELL_PADDING },
+});

@@ -1,0 +1,18 @@
+import type { TFunction } from 'i18next';
+
+import type { Artist } from '@/database/artists';
+
+import { joinDetails } from '../library/joinDetails';
+
+export function describeArtist(
+  { name, albumCount, trackCount }: Artist,
+  t: TFunction,
+): { title: string; subtitle: string } {
+  return {
+    title: name ?? t('common.unknownArtist'),
+    subtitle: joinDetails([
+      albumCount > 0 && t('albums.count', { count: albumCount }),
+      t('common.trackCount', { count: trackCount }),
+    ]),
+  };
+}

@@ -1,0 +1,19 @@
+import type { SortField } from '@/constants/sortOrders';
+import { useTheme } from '@/contexts/ThemeContext';
+import { useScrollLabel } from '@/hooks/useScrollLabel';
+
+import type { ListSection } from '../list/listSection';
+import { ArtistRow } from './ArtistRow';
+
+export function useArtistSection(
+  artistIds: readonly number[],
+  sortField: SortField<'artistSort'>,
+): ListSection<number> {
+  return {
+    key: 'artists',
+    itemKeys: artistIds,
+    rowHeight: useTheme().rowHeight,
+    getScrollLabel: useScrollLabel('artist', sortField),
+    renderItem: (artistId) => <ArtistRow artistId={artistId} />,
+  };
+}

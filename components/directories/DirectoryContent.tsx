@@ -1,0 +1,63 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { DirectoryListing } from '@/core/library/directoryListing';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
+import { useScrollLabel } from '@/hooks/useScrollLabel';
+import { useSetting } from '@/hooks/useStores';
+import type { TrackListController } from '@/hooks/useTrackList';
+
+import { ListToolbar } from '../library/ListToolbar';
+import { RescanControl } from '../library/RescanControl';
+import { ScanProgress } from '../library/ScanProgress';
+import { SortButton } from '../library/SortButton';
+import { PlayButtons } from '../tracks/PlayButtons';
+import { TrackList } from '../tracks/TrackList';
+import { useSubdirectorySection } from './useSubdirectorySection';
+
+interface DirectoryContentProps {
+  listing: DirectoryListing;
+  trackList: TrackListController;
+  /** For the top level, whose header has no room for it. */
+  menuButton?: ReactNode;
+}
+
+export function DirectoryContent({
+  listing,
+  trackList,
+  menuButton,
+}: DirectoryContentProps): ReactElement {
+  const { t } = useTranslation();
+  const [sortOrder] = useSetting('directorySort');
+  const [showsFileNames] = useSetting('showsFileNames');
+  const isNarrow = useIsNarrow();
+  const subdirectorySection = useSubdirectorySection(listing);
+  const getScrollLabel = useScrollLabel('track', sortOrder.field);
+  const { directoryPath, trackIds } = listing;
+  const sortsDirectoryNames = sortOrder.field === 'fileName' && trackIds.length === 0;
+
+  return (
+    <>
+      <ListToolbar
+        leading={
+          <PlayButtons trackSource={{ type: 'directory', directoryPath }} isCompact={isNarrow} />
+        }
+      >
+        <SortButton
+          settingKey="directorySort"
+          fieldLabel={sortsDirectoryNames ? t('sort.fields.name') : undefined}
+        />
+        {menuButton}
+      </ListToolbar>
+      <ScanProgress />
+      <TrackList
+        trackList={trackList}
+        appearance={{ omitsAlbum: true, showsFileName: showsFileNames }}
+        leadingSections={[subdirectorySection]}
+        getScrollLabel={getScrollLabel}
+        resetKey={sortOrder}
+        refreshControl={<RescanControl />}
+      />
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import { useMemo } from 'react';
+
+import { useTheme } from '@/contexts/ThemeContext';
+import type { DirectoryListing } from '@/core/library/directoryListing';
+import { getInitial } from '@/core/library/getInitial';
+import { isWithinDirectory, ROOT_PATH } from '@/core/library/paths';
+import { useCurrentTrackPath } from '@/hooks/useCurrentTrackPath';
+
+import type { ListSection } from '../list/listSection';
+import { DirectoryRow } from './DirectoryRow';
+
+export function useSubdirectorySection({
+  directoryPath,
+  subdirectories,
+}: DirectoryListing): ListSection<string> {
+  const { rowHeight } = useTheme();
+  const currentTrackPath = useCurrentTrackPath();
+  const paths = useMemo(() => subdirectories.map(({ path }) => path), [subdirectories]);
+  const prefixLength = directoryPath === ROOT_PATH ? 0 : directoryPath.length + 1;
+
+  return {
+    key: 'subdirectories',
+    itemKeys: paths,
+    rowHeight,
+    getScrollLabel: (path) => getInitial(path.slice(prefixLength)),
+    renderItem: (path, index) => {
+      const subdirectory = subdirectories[index];
+      return (
+        subdirectory && (
+          <DirectoryRow
+            subdirectory={subdirectory}
+            relativePath={path.slice(prefixLength)}
+            containsCurrentTrack={
+              currentTrackPath !== null && isWithinDirectory(currentTrackPath, path)
+            }
+          />
+        )
+      );
+    },
+  };
+}

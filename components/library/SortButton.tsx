@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { SortSettingKey } from '@/constants/sortOrders';
+import { MAX_BAR_FONT_SCALE, RADIUS, SIZES, SPACING } from '@/constants/tokens';
+import { useOverlay } from '@/contexts/OverlayContext';
+import { useSetting } from '@/hooks/useStores';
+
+import { Icon } from '../ui/Icon';
+import { PressableSurface } from '../ui/PressableSurface';
+import { Text } from '../ui/Text';
+import { SortSheet } from './SortSheet';
+
+interface SortButtonProps {
+  settingKey: SortSettingKey;
+  /** Replaces the name of the current sort field. */
+  fieldLabel?: string;
+}
+
+export function SortButton({ settingKey, fieldLabel }: SortButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const { showOverlay } = useOverlay();
+  const [{ field, direction }] = useSetting(settingKey);
+  const label = fieldLabel ?? t(`sort.fields.${field}`);
+
+  return (
+    <PressableSurface
+      aria-label={t('sort.current', { field: label, direction: t(`sort.${direction}`) })}
+      radius={RADIUS.full}
+      verticalInset={SPACING.xs}
+      onPress={() => showOverlay((close) => <SortSheet settingKey={settingKey} onClose={close} />)}
+      style={styles.button}
+    >
+      <Text variant="label" color="onSurfaceVariant" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+        {label}
+      </Text>
+      <Icon
+        name={direction === 'ascending' ? 'arrow-upward' : 'arrow-downward'}
+        size={18}
+        color="onSurfaceVariant"
+      />
+    </PressableSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: SIZES.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: 10,
+  },
+});

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAppNavigation } from '@/contexts/AppNavigationContext';
+
+import { EmptyState } from '../ui/EmptyState';
+
+/** For a directory, an album or an artist whose last track went away while its screen was open. */
+export function UnavailableState(): ReactElement {
+  const { t } = useTranslation();
+  const { goBack } = useAppNavigation();
+
+  return (
+    <EmptyState
+      icon="music-off"
+      title={t('library.unavailableTitle')}
+      message={t('library.unavailableMessage')}
+      action={{ label: t('library.goBack'), onPress: goBack }}
+    />
+  );
+}

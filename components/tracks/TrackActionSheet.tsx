@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAppNavigation } from '@/contexts/AppNavigationContext';
+import { useOverlay } from '@/contexts/OverlayContext';
+import type { Track } from '@/database/track';
+
+import { Artwork } from '../artwork/Artwork';
+import { joinDetails } from '../library/joinDetails';
+import { ActionSheet, type SheetAction } from '../ui/ActionSheet';
+import { TrackDetailsSheet } from './TrackDetailsSheet';
+import { useFavoriteAction } from './useFavoriteAction';
+import { useOpenTrackArtist } from './useOpenTrackArtist';
+import { useQueueActions } from './useQueueActions';
+
+interface TrackActionSheetProps {
+  track: Track;
+  /** The actions of the list that holds the track. */
+  extraActions?: readonly SheetAction[];
+  /** Starts the selection mode, as a long press does. */
+  onSelect?: () => void;
+  onClose: () => void;
+}
+
+export function TrackActionSheet({
+  track,
+  extraActions = [],
+  onSelect,
+  onClose,
+}: TrackActionSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { showOverlay } = useOverlay();
+  const { openDirectory, openAlbum } = useAppNavigation();
+  const openTrackArtist = useOpenTrackArtist();
+  const { id, albumId } = track;
+
+  const actions: (SheetAction | false)[] = [
+    ...useQueueActions({ type: 'selection', trackIds: [id] }),
+    useFavoriteAction([id], track.isFavorite),
+    ...extraActions,
+    {
+      icon: 'folder',
+      label: t('actions.goToFolder'),
+      onPress: () => openDirectory(track.directoryPath),
+    },
+    albumId !== null && {
+      icon: 'album',
+      label: t('actions.goToAlbum'),
+      onPress: () => openAlbum(albumId),
+    },
+    { icon: 'person', label: t('actions.goToArtist'), onPress: () => openTrackArtist(track) },
+    {
+      icon: 'info',
+      label: t('actions.details'),
+      onPress: () => showOverlay((close) => <TrackDetailsSheet track={track} onClose={close} />),
+    },
+    onSelect !== undefined && {
+      icon: 'check-circle',
+      label: t('selection.select'),
+      onPress: onSelect,
+    },
+  ];
+
+  return (
+    <ActionSheet
+      title={track.title}
+      subtitle={joinDetails([track.artist ?? t('common.unknownArtist'), track.album])}
+      leading={<Artwork trackId={id} name={track.album ?? track.title} />}
+      actions={actions.filter((action) => action !== false)}
+      onClose={onClose}
+    />
+  );
+}

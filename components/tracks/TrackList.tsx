@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+
+import { useTheme } from '@/contexts/ThemeContext';
+
+import type { ListSection } from '../list/listSection';
+import { VirtualList, type VirtualListProps } from '../list/VirtualList';
+import { createTrackSection, type TrackSectionOptions } from './createTrackSection';
+
+interface TrackListProps
+  extends
+    Pick<TrackSectionOptions, 'trackList' | 'appearance' | 'getScrollLabel'>,
+    Omit<VirtualListProps, 'sections'> {
+  /** Rows above the tracks: subdirectories, artists, a heading. */
+  leadingSections?: readonly ListSection[];
+  /** Replaces a list that has no tracks. */
+  emptyState?: ReactElement;
+}
+
+export function TrackList({
+  trackList,
+  appearance,
+  getScrollLabel,
+  leadingSections = [],
+  emptyState,
+  ...listProps
+}: TrackListProps): ReactElement {
+  const { rowHeight } = useTheme();
+  const trackSection = createTrackSection({ trackList, appearance, rowHeight, getScrollLabel });
+
+  if (emptyState && trackList.trackIds.length === 0) return emptyState;
+  return <VirtualList {...listProps} sections={[...leadingSections, trackSection]} />;
+}

@@ -1,0 +1,145 @@
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatters } from '@/contexts/FormattersContext';
+import { useOverlay } from '@/contexts/OverlayContext';
+import type { Track, TrackId } from '@/database/track';
+import { usePlaybackState } from '@/hooks/useStores';
+import { useTrack } from '@/hooks/useTrack';
+import type { TrackRowBinding } from '@/hooks/useTrackList';
+
+import { Artwork } from '../artwork/Artwork';
+import { joinDetails } from '../library/joinDetails';
+import { LoadingRow } from '../list/LoadingRow';
+import { RowMenuButton } from '../list/RowMenuButton';
+import type { SheetAction } from '../ui/ActionSheet';
+import { Icon } from '../ui/Icon';
+import { ListRow, type ListRowProps } from '../ui/ListRow';
+import { Text } from '../ui/Text';
+import { TrackActionSheet } from './TrackActionSheet';
+import { TrackNumber } from './TrackNumber';
+
+export interface TrackRowAppearance {
+  /** An artist whom the screen names already, and the row therefore does not. */
+  omittedArtist?: string | null;
+  omitsAlbum?: boolean;
+  /** The track number takes the place of the artwork. */
+  showsNumber?: boolean;
+  showsFileName?: boolean;
+}
+
+interface TrackRowProps
+  extends
+    TrackRowBinding,
+    TrackRowAppearance,
+    Pick<ListRowProps, 'height' | 'accessibilityActions' | 'onAccessibilityAction'> {
+  trackId: TrackId;
+  /** For the queue, where one entry is current and not every entry of its track. */
+  isCurrent?: boolean;
+  extraActions?: readonly SheetAction[];
+  /** A control after the menu button. It takes the room of the duration. */
+  trailing?: ReactNode;
+}
+
+/** A row that a fast scroll passes before its track has loaded costs one query and one view. */
+export const TrackRow = memo(function TrackRow({
+  trackId,
+  ...rowProps
+}: TrackRowProps): ReactElement {
+  const track = useTrack(trackId);
+
+  if (track) return <LoadedTrackRow track={track} {...rowProps} />;
+  return <LoadingRow height={rowProps.height} />;
+});
+
+function LoadedTrackRow({
+  track,
+  index,
+  isSelected,
+  onPlay,
+  onToggleSelection,
+  omittedArtist,
+  omitsAlbum = false,
+  showsNumber = false,
+  showsFileName = false,
+  isCurrent: isCurrentEntry,
+  extraActions = [],
+  trailing,
+  ...listRowProps
+}: Omit<TrackRowProps, 'trackId'> & { track: Track }): ReactElement {
+  const { t } = useTranslation();
+  const { formatClockTime } = useFormatters();
+  const { showOverlay } = useOverlay();
+  const isCurrent = usePlaybackState(
+    (state) => isCurrentEntry ?? state.currentTrackId === track.id,
+  );
+
+  const title = showsFileName ? track.fileName : track.title;
+  const subtitle = joinDetails([
+    track.artist !== omittedArtist && (track.artist ?? t('common.unknownArtist')),
+    !omitsAlbum && track.album,
+  ]);
+  const duration = track.durationMs !== null && formatClockTime(track.durationMs);
+  const toggleSelection = (): void => onToggleSelection(index);
+
+  const showActions = (): void =>
+    showOverlay((close) => (
+      <TrackActionSheet
+        track={track}
+        extraActions={extraActions}
+        onSelect={toggleSelection}
+        onClose={close}
+      />
+    ));
+
+  const modeProps: Partial<ListRowProps> =
+    isSelected === null
+      ? {
+          onPress: () => onPlay(index),
+          detail: !trailing && (
+            <Text variant="secondary" isTabular>
+              {duration}
+            </Text>
+          ),
+          trailing: (
+            <>
+              <RowMenuButton name={title} onPress={showActions} />
+              {trailing}
+            </>
+          ),
+        }
+      : getSelectionProps(isSelected, toggleSelection);
+
+  return (
+    <ListRow
+      title={title}
+      subtitle={subtitle}
+      titleColor={isCurrent ? 'primary' : undefined}
+      aria-label={joinDetails([title, subtitle, duration, isCurrent && t('tracks.current')], ', ')}
+      leading={
+        showsNumber ? (
+          <TrackNumber trackNumber={track.trackNumber} isCurrent={isCurrent} />
+        ) : (
+          <Artwork trackId={track.id} name={track.album ?? track.title} />
+        )
+      }
+      onLongPress={toggleSelection}
+      {...modeProps}
+      {...listRowProps}
+    />
+  );
+}
+
+function getSelectionProps(isSelected: boolean, onToggle: () => void): Partial<ListRowProps> {
+  return {
+    role: 'checkbox',
+    'aria-checked': isSelected,
+    tone: isSelected ? 'surfaceHigh' : undefined,
+    onPress: onToggle,
+    detail: isSelected ? (
+      <Icon name="check-circle" color="primary" />
+    ) : (
+      <Icon name="radio-button-unchecked" color="onSurfaceVariant" />
+    ),
+  };
+}

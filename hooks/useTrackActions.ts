@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+
+import { useRuntime } from '@/contexts/RuntimeContext';
+import { useSnackbar } from '@/contexts/SnackbarContext';
+import type { Track, TrackId } from '@/database/track';
+import { setTracksFavorite } from '@/database/trackActivity';
+
+import { useSaveAction } from './useSaveAction';
+
+interface TrackActions {
+  /** For a control that shows the result itself. */
+  toggleFavorite: (track: Track) => void;
+  /** Confirms with a snackbar, which offers Undo after a removal. */
+  setFavorites: (trackIds: readonly TrackId[], isFavorite: boolean) => Promise<void>;
+}
+
+export function useTrackActions(): TrackActions {
+  const { t } = useTranslation();
+  const { database } = useRuntime();
+  const { showSnackbar } = useSnackbar();
+  const save = useSaveAction();
+
+  const saveFavorites = (trackIds: readonly TrackId[], isFavorite: boolean): Promise<boolean> =>
+    save('setTracksFavorite', () =>
+      database.runTransaction(['favorites'], (session) =>
+        setTracksFavorite(session, trackIds, isFavorite),
+      ),
+    );
+
+  return {
+    toggleFavorite: (track) => void saveFavorites([track.id], !track.isFavorite),
+    setFavorites: async (trackIds, isFavorite) => {
+      if (!(await saveFavorites(trackIds, isFavorite))) return;
+      const undoAction = { label: t('common.undo'), onPress: () => saveFavorites(trackIds, true) };
+      if (isFavorite) showSnackbar(t('actions.addedToFavorites'));
+      else showSnackbar(t('actions.removedFromFavorites'), undoAction);
+    },
+  };
+}
