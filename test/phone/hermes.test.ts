@@ -1,0 +1,66 @@
+import { readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { transformSync } from '@babel/core';
+import { beforeAll, expect, test } from 'vitest';
+
+import { writeAudioFile } from '@/dev/audio/writeAudioFile';
+
+import {
+  createTemporaryDirectory,
+  PROJECT_DIRECTORY,
+  runExecutable,
+  runPackageBinary,
+} from './support/commands';
+import { runCoreScenario } from './support/coreScenario';
+
+const BINARY_DIRECTORY = process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
+const HERMES_PATH = `${PROJECT_DIRECTORY}/node_modules/hermes-engine-cli/${BINARY_DIRECTORY}/hermes`;
+const TAGS = { title: 'Été 夜の電車 🎵', album: 'Ёлка' };
+
+const outputDirectory = createTemporaryDirectory();
+let hermesResult;
+let nodeResult;
+
+async function createScript() {
+  const bundlePath = join(outputDirectory, 'bundle.js');
+  await runPackageBinary('expo', [
+    'export:embed',
+    ...['--entry-file', join(import.meta.dirname, 'support/hermesEntry.ts')],
+    ...['--platform', 'android', '--dev', 'false', '--minify', 'false'],
+    ...['--bundle-output', bundlePath],
+  ]);
+  // The newest Hermes VM on npm predates the class syntax that Metro leaves in a bundle.
+  const presetOptions = { unstable_transformProfile: 'hermes-v0', enableBabelRuntime: false };
+  return transformSync(readFileSync(bundlePath, 'utf8'), {
+    filename: bundlePath,
+    sourceType: 'script',
+    compact: false,
+    presets: [['babel-preset-expo', presetOptions]],
+  }).code;
+}
+
+beforeAll(async () => {
+  const base64ByPath = {};
+  for (const name of ['a.mp3', 'a.wav']) {
+    await writeAudioFile(join(outputDirectory, name), { durationMs: 500, tags: TAGS });
+    base64ByPath[name] = readFileSync(join(outputDirectory, name), 'base64');
+  }
+  const scriptPath = join(outputDirectory, 'script.js');
+  const prelude = `var base64ByPath = ${JSON.stringify(base64ByPath)};`;
+  writeFileSync(scriptPath, `${prelude}\n${await createScript()}`);
+
+  hermesResult = JSON.parse(await runExecutable(HERMES_PATH, ['-w', scriptPath]));
+  expect(hermesResult.error).toBeUndefined();
+  nodeResult = await runCoreScenario(base64ByPath);
+});
+
+test('the tag reader reads every format on Hermes as it does in Node', () => {
+  expect(hermesResult.audioFiles).toEqual(nodeResult.audioFiles);
+  for (const audioFile of hermesResult.audioFiles) expect(audioFile.tags).toMatchObject(TAGS);
+});
+
+test('the core computes the same ids, sort keys and parse results on Hermes as in Node', () => {
+  expect(hermesResult.core).toEqual(nodeResult.core);
+  expect(hermesResult.core.parsedName).toMatchObject({ artist: 'Blue Harbor', trackNumber: 7 });
+});
