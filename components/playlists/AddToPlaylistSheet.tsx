@@ -2,16 +2,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { IconTile } from '@/components/ui/IconTile';
-import { ListRow } from '@/components/ui/ListRow';
-import { Sheet } from '@/components/ui/Sheet';
 import { RADIUS, SIZES, SPACING } from '@/constants/tokens';
 import type { TrackSource } from '@/core/library/trackSource';
 import type { Playlist } from '@/database/schema/playlists';
-import { usePlaylistCounts, usePlaylists } from '@/hooks/usePlaylists';
+import { usePlaylists } from '@/hooks/usePlaylists';
 
 import { PlaylistCover } from './PlaylistCover';
 import { useAddToPlaylist } from './useAddToPlaylist';
+import { usePlaylistCaption } from './usePlaylistCaption';
+import { IconTile } from '../ui/IconTile';
+import { ListRow } from '../ui/ListRow';
+import { Sheet } from '../ui/Sheet';
 
 interface AddToPlaylistSheetProps {
   trackSource: TrackSource;
@@ -25,13 +26,10 @@ function PlaylistRow({
   playlist: Playlist;
   onPress: () => void;
 }): ReactElement {
-  const { t } = useTranslation();
-  const counts = usePlaylistCounts(playlist.id);
-
   return (
     <ListRow
       title={playlist.name}
-      subtitle={counts && t('common.trackCount', { count: counts.trackCount })}
+      subtitle={usePlaylistCaption(playlist.id)}
       leading={
         <PlaylistCover playlistId={playlist.id} size={SIZES.rowArtwork} radius={RADIUS.tile} />
       }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Dialog } from '@/components/ui/Dialog';
+import { Dialog } from '../ui/Dialog';
 
 interface DuplicatesDialogProps {
   playlistName: string;

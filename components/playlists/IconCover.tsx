@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Icon, type IconName } from '@/components/ui/Icon';
-import { Surface } from '@/components/ui/Surface';
 import { SIZES } from '@/constants/tokens';
+
+import { Icon, type IconName } from '../ui/Icon';
+import { Surface } from '../ui/Surface';
 
 export interface CoverShape {
   size: number;

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { NameDialog } from '@/components/ui/NameDialog';
 import type { TrackSource } from '@/core/library/trackSource';
 import { createPlaylist } from '@/core/playlists/playlists';
 import type { Playlist } from '@/database/schema/playlists';
@@ -9,6 +8,8 @@ import { usePlaylistDependencies } from '@/hooks/usePlaylistDependencies';
 import { usePlaylists } from '@/hooks/usePlaylists';
 import { useSaveAction } from '@/hooks/useSaveAction';
 import { useLoadTrackIds } from '@/hooks/useTrackIds';
+
+import { NameDialog } from '../ui/NameDialog';
 
 interface NewPlaylistDialogProps {
   /** Omitted: the playlist starts empty. */

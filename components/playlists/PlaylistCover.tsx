@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Artwork } from '@/components/artwork/Artwork';
+import type { TrackId } from '@/database/track';
 import { MOSAIC_TILE_COUNT, useMosaicTrackIds } from '@/hooks/usePlaylists';
 import { useTrack } from '@/hooks/useTrack';
-import type { TrackId } from '@/database/track';
 
 import { IconCover, type CoverShape } from './IconCover';
+import { Artwork } from '../artwork/Artwork';
 
 function MosaicTile({ trackId, size }: { trackId: TrackId; size: number }): ReactElement {
   const track = useTrack(trackId);

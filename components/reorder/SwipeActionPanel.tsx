@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { SheetAction } from '@/components/ui/ActionSheet';
-import { Icon } from '@/components/ui/Icon';
-import { Surface } from '@/components/ui/Surface';
-import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/tokens';
+
+import type { SheetAction } from '../ui/ActionSheet';
+import { Icon } from '../ui/Icon';
+import { Surface } from '../ui/Surface';
+import { Text } from '../ui/Text';
 
 interface SwipeActionPanelProps {
   action: SheetAction;

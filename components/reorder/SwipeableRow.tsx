@@ -12,11 +12,11 @@ import Animated, {
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { SheetAction } from '@/components/ui/ActionSheet';
 import { DURATIONS_MS } from '@/constants/tokens';
 import { useTheme } from '@/contexts/ThemeContext';
 
 import { SwipeActionPanel } from './SwipeActionPanel';
+import type { SheetAction } from '../ui/ActionSheet';
 
 interface SwipeableRowProps {
   /** Revealed at the end edge. A destructive action slides the row out before it runs. */

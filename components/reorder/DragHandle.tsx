@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useReorderableDrag } from 'react-native-reorderable-list';
+
+import { RADIUS, SIZES } from '@/constants/tokens';
+
+import type { RowPosition } from './useMoveActions';
+import { createThemedStyles } from '../ui/createThemedStyles';
+import { getSliderProps } from '../ui/getSliderProps';
+import { Icon } from '../ui/Icon';
+
+/** A vertical slider to a keyboard and a screen reader: a higher value is nearer the top. */
+export function DragHandle({
+  title,
+  index,
+  rowCount,
+  onMove,
+}: RowPosition & { title: string }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const startDrag = useReorderableDrag();
+  const sliderProps = getSliderProps({
+    label: t('reorder.moveTrack', { title }),
+    value: rowCount - index,
+    valueText: t('reorder.position', { position: index + 1, total: rowCount }),
+    range: { min: 1, max: rowCount },
+    onCommit: (value) => onMove(index, rowCount - value),
+  });
+
+  return (
+    <View
+      {...sliderProps}
+      // Not Pressable, whose press-in delay would let the list scroll first.
+      onStartShouldSetResponder={() => true}
+      onResponderGrant={startDrag}
+      style={styles.handle}
+    >
+      <Icon name="drag-handle" color="onSurfaceVariant" />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  handle: {
+    width: SIZES.touchTarget,
+    height: SIZES.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.full,
+    outlineColor: colors.primary,
+    cursor: 'pointer',
+  },
+}));

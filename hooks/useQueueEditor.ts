@@ -1,0 +1,42 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useRuntime } from '@/contexts/RuntimeContext';
+import { useSnackbar } from '@/contexts/SnackbarContext';
+import type { UndoEdit } from '@/core/playback/playback';
+import type { QueueEntryId } from '@/core/playback/playbackState';
+import type { TrackId } from '@/database/track';
+
+import type { EntryEditor } from './entryEditor';
+import { usePlaybackState } from './useStores';
+
+interface QueueEditor extends EntryEditor {
+  playIndex: (index: number) => void;
+  clearQueue: () => void;
+}
+
+export function useQueueEditor(): QueueEditor {
+  const { t } = useTranslation();
+  const { playback } = useRuntime();
+  const { showSnackbar } = useSnackbar();
+  const entryIds = usePlaybackState((state) => state.visibleEntryIds);
+  const trackIdsByEntry = usePlaybackState((state) => state.trackIdsByEntry);
+  const entries = useMemo(
+    () => ({ entryIds, trackIds: entryIds.map((entryId) => trackIdsByEntry[entryId] as TrackId) }),
+    [entryIds, trackIdsByEntry],
+  );
+
+  const offerUndo = (message: string, undoEdit: UndoEdit): void =>
+    showSnackbar(message, { label: t('common.undo'), onPress: undoEdit });
+
+  return {
+    entries,
+    removeLabel: t('queue.remove'),
+    moveEntry: ({ entryId, targetEntryId }) =>
+      playback.moveEntry(entryId, entryIds.indexOf(targetEntryId)),
+    removeEntries: (removedIds) =>
+      offerUndo(t('queue.removed'), playback.removeEntries(removedIds)),
+    playIndex: (index) => playback.playEntry(entryIds[index] as QueueEntryId),
+    clearQueue: () => offerUndo(t('queue.cleared'), playback.clearQueue()),
+  };
+}
