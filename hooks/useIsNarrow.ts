@@ -1,4 +1,4 @@
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useWindowDimensions } from 'react-native';
 
 import { useTheme } from '@/contexts/ThemeContext';
 
@@ -7,5 +7,5 @@ const MIN_REGULAR_WIDTH = 350;
 
 /** Whether a small screen or large text leaves too little room for a bar's regular layout. */
 export function useIsNarrow(): boolean {
-  return useSafeAreaFrame().width / useTheme().fontScale < MIN_REGULAR_WIDTH;
+  return useWindowDimensions().width / useTheme().fontScale < MIN_REGULAR_WIDTH;
 }

@@ -1,13 +1,12 @@
 import { useMemo, type ReactElement } from 'react';
 
+import type { ScreenProps } from '@/app/navigation/routes';
 import { AlbumSheet } from '@/components/albums/AlbumSheet';
 import { AlbumTrackList } from '@/components/albums/AlbumTrackList';
 import { SourceLayout } from '@/components/library/SourceLayout';
 import { useAlbumDiscs } from '@/hooks/useAlbums';
 import { useRecord } from '@/hooks/useRecord';
 import { useTrackList } from '@/hooks/useTrackList';
-
-import type { ScreenProps } from '../navigation/routes';
 
 export function AlbumScreen({ route }: ScreenProps<'Album'>): ReactElement {
   const { albumId } = route.params;

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import type { ScreenProps } from '@/app/navigation/routes';
 import { ArtistHeader } from '@/components/artists/ArtistHeader';
 import { ArtistSheet } from '@/components/artists/ArtistSheet';
 import { SourceLayout } from '@/components/library/SourceLayout';
@@ -10,8 +11,6 @@ import { useRecord } from '@/hooks/useRecord';
 import { useScrollLabel } from '@/hooks/useScrollLabel';
 import { useTrackIds } from '@/hooks/useTrackIds';
 import { useTrackList } from '@/hooks/useTrackList';
-
-import type { ScreenProps } from '../navigation/routes';
 
 export function ArtistScreen({ route }: ScreenProps<'Artist'>): ReactElement {
   const { artistId } = route.params;

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import type { ScreenProps } from '@/app/navigation/routes';
 import { Breadcrumbs } from '@/components/directories/Breadcrumbs';
 import { DirectoryContent } from '@/components/directories/DirectoryContent';
 import { DirectoryMenu } from '@/components/directories/DirectoryMenu';
@@ -7,8 +8,6 @@ import { SourceLayout } from '@/components/library/SourceLayout';
 import { useDirectoryLabels } from '@/hooks/useDirectoryLabels';
 import { useDirectoryListing } from '@/hooks/useDirectoryListing';
 import { useTrackList } from '@/hooks/useTrackList';
-
-import type { ScreenProps } from '../navigation/routes';
 
 export function DirectoryScreen({ route }: ScreenProps<'Directory'>): ReactElement {
   const { directoryPath } = route.params;

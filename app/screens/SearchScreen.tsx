@@ -2,6 +2,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { KeyboardAvoidingView, StyleSheet, type TextInput } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import type { ScreenProps } from '@/app/navigation/routes';
 import { DetailLayout } from '@/components/navigation/DetailLayout';
 import { SearchBar } from '@/components/search/SearchBar';
 import { SearchContent } from '@/components/search/SearchContent';
@@ -9,8 +10,6 @@ import { SelectionBar } from '@/components/tracks/SelectionBar';
 import { useSearchResults } from '@/hooks/useSearchResults';
 import { useTrackList } from '@/hooks/useTrackList';
 import { useVoiceSearch } from '@/hooks/useVoiceSearch';
-
-import type { ScreenProps } from '../navigation/routes';
 
 export function SearchScreen({ route }: ScreenProps<'Search'>): ReactElement {
   const insets = useSafeAreaInsets();

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { Artwork, type ArtworkShape } from '@/components/artwork/Artwork';
 import type { Album } from '@/database/albums';
-
-import { Artwork, type ArtworkShape } from '../artwork/Artwork';
 
 interface AlbumArtworkProps extends ArtworkShape {
   album: Album;

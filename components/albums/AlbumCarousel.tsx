@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
+import { DETAIL_ARTWORK_SIZE } from '@/components/library/DetailHeader';
 import { SPACING } from '@/constants/tokens';
 
-import { DETAIL_ARTWORK_SIZE } from '../library/DetailHeader';
 import { AlbumTile } from './AlbumTile';
 
 interface AlbumCarouselProps {

@@ -2,15 +2,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { DETAIL_ARTWORK_SIZE, DetailHeader } from '@/components/library/DetailHeader';
+import { joinDetails } from '@/components/library/joinDetails';
+import { PressableSurface } from '@/components/ui/PressableSurface';
+import { Text } from '@/components/ui/Text';
 import { RADIUS, SIZES, TYPOGRAPHY } from '@/constants/tokens';
 import { useAppNavigation } from '@/contexts/AppNavigationContext';
 import { useFormatters } from '@/contexts/FormattersContext';
 import type { Album } from '@/database/albums';
 
-import { DETAIL_ARTWORK_SIZE, DetailHeader } from '../library/DetailHeader';
-import { joinDetails } from '../library/joinDetails';
-import { PressableSurface } from '../ui/PressableSurface';
-import { Text } from '../ui/Text';
 import { AlbumArtwork } from './AlbumArtwork';
 import { getAlbumArtistName } from './getAlbumArtistName';
 

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { TrackSourceSheet } from '@/components/tracks/TrackSourceSheet';
+import type { SheetAction } from '@/components/ui/ActionSheet';
 import { useAppNavigation } from '@/contexts/AppNavigationContext';
 import type { Album } from '@/database/albums';
 
-import { TrackSourceSheet } from '../tracks/TrackSourceSheet';
-import type { SheetAction } from '../ui/ActionSheet';
 import { AlbumArtwork } from './AlbumArtwork';
 import { getAlbumArtistName } from './getAlbumArtistName';
 

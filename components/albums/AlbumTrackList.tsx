@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { ListSection } from '@/components/list/listSection';
+import { useHeadingSection } from '@/components/list/useHeadingSection';
+import { VirtualList } from '@/components/list/VirtualList';
+import { createTrackSection } from '@/components/tracks/createTrackSection';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { Album, AlbumDisc } from '@/database/albums';
 import type { TrackListController } from '@/hooks/useTrackList';
 
-import type { ListSection } from '../list/listSection';
-import { useHeadingSection } from '../list/useHeadingSection';
-import { VirtualList } from '../list/VirtualList';
-import { createTrackSection } from '../tracks/createTrackSection';
 import { AlbumHeader } from './AlbumHeader';
 
 interface AlbumTrackListProps {

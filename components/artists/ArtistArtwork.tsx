@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { Artwork } from '@/components/artwork/Artwork';
 import { SIZES } from '@/constants/tokens';
 import type { Artist } from '@/database/artists';
-
-import { Artwork } from '../artwork/Artwork';
 
 interface ArtistArtworkProps {
   artist: Artist;

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AlbumCarousel } from '@/components/albums/AlbumCarousel';
+import { DetailHeader } from '@/components/library/DetailHeader';
+import { SectionHeader } from '@/components/ui/SectionHeader';
 import type { Artist } from '@/database/artists';
 
-import { AlbumCarousel } from '../albums/AlbumCarousel';
-import { DetailHeader } from '../library/DetailHeader';
-import { SectionHeader } from '../ui/SectionHeader';
 import { ArtistArtwork } from './ArtistArtwork';
 import { describeArtist } from './describeArtist';
 

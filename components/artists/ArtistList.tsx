@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { RescanControl } from '@/components/library/RescanControl';
+import { VirtualList } from '@/components/list/VirtualList';
 import { useSetting } from '@/hooks/useStores';
 
-import { RescanControl } from '../library/RescanControl';
-import { VirtualList } from '../list/VirtualList';
 import { useArtistSection } from './useArtistSection';
 
 interface ArtistListProps {

@@ -1,14 +1,14 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { joinDetails } from '@/components/library/joinDetails';
+import { LoadingRow } from '@/components/list/LoadingRow';
+import { RowMenuButton } from '@/components/list/RowMenuButton';
+import { ListRow } from '@/components/ui/ListRow';
 import { useAppNavigation } from '@/contexts/AppNavigationContext';
 import { useOverlay } from '@/contexts/OverlayContext';
 import { useRecord } from '@/hooks/useRecord';
 
-import { joinDetails } from '../library/joinDetails';
-import { LoadingRow } from '../list/LoadingRow';
-import { RowMenuButton } from '../list/RowMenuButton';
-import { ListRow } from '../ui/ListRow';
 import { ArtistArtwork } from './ArtistArtwork';
 import { ArtistSheet } from './ArtistSheet';
 import { describeArtist } from './describeArtist';

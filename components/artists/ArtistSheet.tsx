@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { TrackSourceSheet } from '@/components/tracks/TrackSourceSheet';
 import type { Artist } from '@/database/artists';
 
-import { TrackSourceSheet } from '../tracks/TrackSourceSheet';
 import { ArtistArtwork } from './ArtistArtwork';
 import { describeArtist } from './describeArtist';
 

@@ -1,8 +1,8 @@
+import type { ListSection } from '@/components/list/listSection';
 import type { SortField } from '@/constants/sortOrders';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useScrollLabel } from '@/hooks/useScrollLabel';
 
-import type { ListSection } from '../list/listSection';
 import { ArtistRow } from './ArtistRow';
 
 export function useArtistSection(

@@ -2,14 +2,13 @@ import { Image } from 'expo-image';
 import { memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { createThemedStyles } from '@/components/ui/createThemedStyles';
+import { Icon, type IconName } from '@/components/ui/Icon';
 import { PLACEHOLDER_TINTS } from '@/constants/themes/placeholderTints';
 import { RADIUS, SIZES } from '@/constants/tokens';
 import { hashText } from '@/core/library/ids';
 import type { TrackId } from '@/database/track';
 import { useArtworkUri } from '@/hooks/useArtworkUri';
-
-import { createThemedStyles } from '../ui/createThemedStyles';
-import { Icon, type IconName } from '../ui/Icon';
 
 export interface ArtworkShape {
   size?: number;

@@ -2,16 +2,15 @@ import { Fragment, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { Icon } from '@/components/ui/Icon';
+import { PressableSurface } from '@/components/ui/PressableSurface';
+import { Text } from '@/components/ui/Text';
 import { RADIUS, SIZES, SPACING } from '@/constants/tokens';
 import { useAppNavigation } from '@/contexts/AppNavigationContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { getParentPath, isWithinDirectory } from '@/core/library/paths';
 import { useDirectoryLabels } from '@/hooks/useDirectoryLabels';
 import { useDirectoryListing } from '@/hooks/useDirectoryListing';
-
-import { Icon } from '../ui/Icon';
-import { PressableSurface } from '../ui/PressableSurface';
-import { Text } from '../ui/Text';
 
 interface BreadcrumbsProps {
   directoryPath: string;

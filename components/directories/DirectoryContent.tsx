@@ -1,18 +1,18 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ListToolbar } from '@/components/library/ListToolbar';
+import { RescanControl } from '@/components/library/RescanControl';
+import { ScanProgress } from '@/components/library/ScanProgress';
+import { SortButton } from '@/components/library/SortButton';
+import { PlayButtons } from '@/components/tracks/PlayButtons';
+import { TrackList } from '@/components/tracks/TrackList';
 import type { DirectoryListing } from '@/core/library/directoryListing';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useScrollLabel } from '@/hooks/useScrollLabel';
 import { useSetting } from '@/hooks/useStores';
 import type { TrackListController } from '@/hooks/useTrackList';
 
-import { ListToolbar } from '../library/ListToolbar';
-import { RescanControl } from '../library/RescanControl';
-import { ScanProgress } from '../library/ScanProgress';
-import { SortButton } from '../library/SortButton';
-import { PlayButtons } from '../tracks/PlayButtons';
-import { TrackList } from '../tracks/TrackList';
 import { useSubdirectorySection } from './useSubdirectorySection';
 
 interface DirectoryContentProps {

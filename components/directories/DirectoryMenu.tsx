@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useImportAction } from '@/components/library/useImportAction';
+import { useRescanAction } from '@/components/library/useRescanAction';
+import { TrackSourceSheet } from '@/components/tracks/TrackSourceSheet';
+import type { SheetAction } from '@/components/ui/ActionSheet';
 import { useAppNavigation } from '@/contexts/AppNavigationContext';
 import { useSetting } from '@/hooks/useStores';
 
-import { useImportAction } from '../library/useImportAction';
-import { useRescanAction } from '../library/useRescanAction';
-import { TrackSourceSheet } from '../tracks/TrackSourceSheet';
-import type { SheetAction } from '../ui/ActionSheet';
 import { DirectorySheet } from './DirectorySheet';
 
 interface DirectoryMenuProps {

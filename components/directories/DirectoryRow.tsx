@@ -1,16 +1,16 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { joinDetails } from '@/components/library/joinDetails';
+import { RowMenuButton } from '@/components/list/RowMenuButton';
+import { IconTile } from '@/components/ui/IconTile';
+import { ListRow } from '@/components/ui/ListRow';
 import { useAppNavigation } from '@/contexts/AppNavigationContext';
 import { useFormatters } from '@/contexts/FormattersContext';
 import { useOverlay } from '@/contexts/OverlayContext';
 import type { Subdirectory } from '@/core/library/directoryListing';
 import { useDirectoryLabels } from '@/hooks/useDirectoryLabels';
 
-import { joinDetails } from '../library/joinDetails';
-import { RowMenuButton } from '../list/RowMenuButton';
-import { IconTile } from '../ui/IconTile';
-import { ListRow } from '../ui/ListRow';
 import { DirectorySheet } from './DirectorySheet';
 
 interface DirectoryRowProps {

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { TrackSourceSheet } from '@/components/tracks/TrackSourceSheet';
+import type { SheetAction } from '@/components/ui/ActionSheet';
+import { IconTile } from '@/components/ui/IconTile';
 import { getParentPath } from '@/core/library/paths';
 import { useDirectoryExclusion } from '@/hooks/useDirectoryExclusion';
 import { useDirectoryLabels } from '@/hooks/useDirectoryLabels';
-
-import { TrackSourceSheet } from '../tracks/TrackSourceSheet';
-import type { SheetAction } from '../ui/ActionSheet';
-import { IconTile } from '../ui/IconTile';
 
 interface DirectorySheetProps {
   directoryPath: string;

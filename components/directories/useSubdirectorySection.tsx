@@ -1,12 +1,12 @@
 import { useMemo } from 'react';
 
+import type { ListSection } from '@/components/list/listSection';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { DirectoryListing } from '@/core/library/directoryListing';
 import { getInitial } from '@/core/library/getInitial';
 import { isWithinDirectory, ROOT_PATH } from '@/core/library/paths';
 import { useCurrentTrackPath } from '@/hooks/useCurrentTrackPath';
 
-import type { ListSection } from '../list/listSection';
 import { DirectoryRow } from './DirectoryRow';
 
 export function useSubdirectorySection({

@@ -1,12 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { PlayButtons } from '@/components/tracks/PlayButtons';
+import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/tokens';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { TrackSource } from '@/core/library/trackSource';
-
-import { PlayButtons } from '../tracks/PlayButtons';
-import { Text } from '../ui/Text';
 
 interface DetailHeaderProps {
   artwork: ReactNode;

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { IconButton } from '@/components/ui/IconButton';
 import { useOverlay, type RenderOverlay } from '@/contexts/OverlayContext';
-
-import { IconButton } from '../ui/IconButton';
 
 interface MenuButtonProps {
   renderSheet: RenderOverlay;

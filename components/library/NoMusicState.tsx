@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Banner } from '@/components/ui/Banner';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { useAppNavigation } from '@/contexts/AppNavigationContext';
 import { useExcludedDirectoryPaths } from '@/hooks/useExcludedDirectoryPaths';
 
-import { Banner } from '../ui/Banner';
-import { EmptyState } from '../ui/EmptyState';
 import { RescanControl } from './RescanControl';
 import { useImportAction } from './useImportAction';
 import { useRescanAction } from './useRescanAction';

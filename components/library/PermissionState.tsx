@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { EmptyState } from '@/components/ui/EmptyState';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { useScanState } from '@/hooks/useStores';
-
-import { EmptyState } from '../ui/EmptyState';
 
 export function PermissionState(): ReactElement {
   const { t } = useTranslation();

@@ -2,9 +2,8 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Banner } from '@/components/ui/Banner';
 import { useScanState } from '@/hooks/useStores';
-
-import { Banner } from '../ui/Banner';
 
 /** A rescan that finds no change ends sooner, and should not move the rows under a finger. */
 const LISTING_BANNER_DELAY_MS = 500;

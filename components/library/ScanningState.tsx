@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Spinner } from '@/components/ui/Spinner';
+import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/tokens';
 import { useScanState } from '@/hooks/useStores';
 
-import { Spinner } from '../ui/Spinner';
-import { Text } from '../ui/Text';
 import { ScanProgress } from './ScanProgress';
 
 export function ScanningState(): ReactElement {

@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { Icon } from '@/components/ui/Icon';
+import { PressableSurface } from '@/components/ui/PressableSurface';
+import { Text } from '@/components/ui/Text';
 import type { SortSettingKey } from '@/constants/sortOrders';
 import { MAX_BAR_FONT_SCALE, RADIUS, SIZES, SPACING } from '@/constants/tokens';
 import { useOverlay } from '@/contexts/OverlayContext';
 import { useSetting } from '@/hooks/useStores';
 
-import { Icon } from '../ui/Icon';
-import { PressableSurface } from '../ui/PressableSurface';
-import { Text } from '../ui/Text';
 import { SortSheet } from './SortSheet';
 
 interface SortButtonProps {

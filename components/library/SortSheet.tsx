@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Chip } from '@/components/ui/Chip';
+import { ChoiceSheet } from '@/components/ui/ChoiceSheet';
 import {
   SORT_DIRECTIONS,
   SORT_FIELDS,
@@ -12,9 +14,6 @@ import {
 import { SPACING } from '@/constants/tokens';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { useSetting } from '@/hooks/useStores';
-
-import { Chip } from '../ui/Chip';
-import { ChoiceSheet } from '../ui/ChoiceSheet';
 
 interface SortSheetProps {
   settingKey: SortSettingKey;

@@ -1,27 +1,30 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { DetailLayout } from '@/components/navigation/DetailLayout';
+import { SearchButton } from '@/components/navigation/SearchButton';
+import { SelectionBar } from '@/components/tracks/SelectionBar';
+import type { SheetAction } from '@/components/ui/ActionSheet';
 import type { RenderOverlay } from '@/contexts/OverlayContext';
 import type { TrackListController } from '@/hooks/useTrackList';
 
-import { DetailLayout } from '../navigation/DetailLayout';
-import { SearchButton } from '../navigation/SearchButton';
-import { SelectionBar } from '../tracks/SelectionBar';
 import { MenuButton } from './MenuButton';
 import { UnavailableState } from './UnavailableState';
 
 interface SourceLayoutProps {
   title?: string;
   trackList: TrackListController;
+  selectionActions?: readonly SheetAction[];
   isUnavailable: boolean;
   /** Absent while the source is loading or unavailable. */
   renderMenu?: RenderOverlay | null;
   children: ReactNode;
 }
 
-/** The frame of a directory's, an album's and an artist's screen. */
+/** The frame of the screen of a directory, an album, an artist or a playlist. */
 export function SourceLayout({
   title,
   trackList,
+  selectionActions,
   isUnavailable,
   renderMenu,
   children,
@@ -29,7 +32,11 @@ export function SourceLayout({
   return (
     <DetailLayout
       title={title}
-      header={trackList.isSelecting && <SelectionBar trackList={trackList} />}
+      header={
+        trackList.isSelecting && (
+          <SelectionBar trackList={trackList} extraActions={selectionActions} />
+        )
+      }
       actions={
         <>
           <SearchButton />

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { EmptyState } from '@/components/ui/EmptyState';
 import { useAppNavigation } from '@/contexts/AppNavigationContext';
-
-import { EmptyState } from '../ui/EmptyState';
 
 /** For a directory, an album or an artist whose last track went away while its screen was open. */
 export function UnavailableState(): ReactElement {

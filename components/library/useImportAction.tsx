@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
+import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
 import { useOverlay } from '@/contexts/OverlayContext';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { useSnackbar } from '@/contexts/SnackbarContext';
 import type { MusicImportResult } from '@/services/musicImporter';
 
-import { ActionSheet, type SheetAction } from '../ui/ActionSheet';
 import { joinDetails } from './joinDetails';
 
 /** Returns null on a platform that reads music in place. */

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import type { SheetAction } from '@/components/ui/ActionSheet';
 import { useRescan } from '@/hooks/useRescan';
-
-import type { SheetAction } from '../ui/ActionSheet';
 
 export function useRescanAction(): SheetAction {
   const { t } = useTranslation();

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
 
+import { createThemedStyles } from '@/components/ui/createThemedStyles';
+import { Text } from '@/components/ui/Text';
 import { MAX_BAR_FONT_SCALE, SIZES, SPACING } from '@/constants/tokens';
-
-import { createThemedStyles } from '../ui/createThemedStyles';
-import { Text } from '../ui/Text';
 
 interface FastScrollBubbleProps {
   label: string;

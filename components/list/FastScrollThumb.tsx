@@ -14,10 +14,10 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 
+import { createThemedStyles } from '@/components/ui/createThemedStyles';
+import { getSliderProps } from '@/components/ui/getSliderProps';
 import { RADIUS, SIZES } from '@/constants/tokens';
 
-import { createThemedStyles } from '../ui/createThemedStyles';
-import { getSliderProps } from '../ui/getSliderProps';
 import { FastScrollBubble } from './FastScrollBubble';
 import type { ScrollLabel } from './listSection';
 import { useThumbDrag } from './useThumbDrag';

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { createThemedStyles } from '@/components/ui/createThemedStyles';
 import { RADIUS, SPACING } from '@/constants/tokens';
 import { useTheme } from '@/contexts/ThemeContext';
-
-import { createThemedStyles } from '../ui/createThemedStyles';
 
 interface LoadingRowProps {
   /** Defaults to the theme's rowHeight. */

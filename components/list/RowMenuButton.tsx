@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '../ui/IconButton';
+import { IconButton } from '@/components/ui/IconButton';
 
 interface RowMenuButtonProps {
   /** The row's title. */

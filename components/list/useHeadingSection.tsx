@@ -1,7 +1,7 @@
+import { SectionHeader } from '@/components/ui/SectionHeader';
 import { TYPOGRAPHY } from '@/constants/tokens';
 import { useTheme } from '@/contexts/ThemeContext';
 
-import { SectionHeader } from '../ui/SectionHeader';
 import type { ListSection } from './listSection';
 
 const HEADING_PADDING = 20;

@@ -1,4 +1,5 @@
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '@/contexts/ThemeContext';
 
@@ -15,11 +16,11 @@ const MIN_COLUMN_COUNT = 2;
 const MIN_TILE_WIDTH = 160;
 
 export function useTileGrid(): TileGrid {
-  const frame = useSafeAreaFrame();
+  const { width } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const { fontScale } = useTheme();
 
-  const gridWidth = frame.width - insets.left - insets.right - GRID_GAP;
+  const gridWidth = width - insets.left - insets.right - GRID_GAP;
   const fittingCount = Math.floor(gridWidth / (MIN_TILE_WIDTH + GRID_GAP));
   const columnCount = Math.max(MIN_COLUMN_COUNT, fittingCount);
   const tileWidth = gridWidth / columnCount - GRID_GAP;

@@ -2,15 +2,14 @@ import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, TextInput } from 'react-native';
 
+import { BackButton } from '@/components/navigation/BackButton';
+import { HeaderBar } from '@/components/navigation/HeaderBar';
+import { createThemedStyles } from '@/components/ui/createThemedStyles';
+import { IconButton } from '@/components/ui/IconButton';
+import { Surface } from '@/components/ui/Surface';
 import { MAX_BAR_FONT_SCALE, RADIUS, SIZES, SPACING, TYPOGRAPHY } from '@/constants/tokens';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { VoiceSearch } from '@/hooks/useVoiceSearch';
-
-import { BackButton } from '../navigation/BackButton';
-import { HeaderBar } from '../navigation/HeaderBar';
-import { createThemedStyles } from '../ui/createThemedStyles';
-import { IconButton } from '../ui/IconButton';
-import { Surface } from '../ui/Surface';
 
 interface SearchBarProps {
   inputRef: Ref<TextInput>;

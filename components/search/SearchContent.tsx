@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { EmptyState } from '@/components/ui/EmptyState';
 import type { QueryResults } from '@/hooks/useSearchResults';
 import type { TrackListController } from '@/hooks/useTrackList';
 import type { VoiceSearch } from '@/hooks/useVoiceSearch';
 
-import { EmptyState } from '../ui/EmptyState';
 import { SearchResultList } from './SearchResultList';
 
 interface SearchContentProps {

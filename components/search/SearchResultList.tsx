@@ -1,16 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useArtistSection } from '@/components/artists/useArtistSection';
+import type { ListSection } from '@/components/list/listSection';
+import { useHeadingSection } from '@/components/list/useHeadingSection';
+import { TrackList } from '@/components/tracks/TrackList';
+import { MenuRow } from '@/components/ui/MenuRow';
 import { SIZES } from '@/constants/tokens';
 import { useScrollLabel } from '@/hooks/useScrollLabel';
 import type { QueryResults } from '@/hooks/useSearchResults';
 import type { TrackListController } from '@/hooks/useTrackList';
-
-import { useArtistSection } from '../artists/useArtistSection';
-import type { ListSection } from '../list/listSection';
-import { useHeadingSection } from '../list/useHeadingSection';
-import { TrackList } from '../tracks/TrackList';
-import { MenuRow } from '../ui/MenuRow';
 
 interface SearchResultListProps {
   results: QueryResults;

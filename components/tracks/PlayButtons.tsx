@@ -2,12 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import { SPACING } from '@/constants/tokens';
 import type { TrackSource } from '@/core/library/trackSource';
 import { useTrackSourceActions } from '@/hooks/useTrackSourceActions';
-
-import { Button } from '../ui/Button';
-import { IconButton } from '../ui/IconButton';
 
 interface PlayButtonsProps {
   trackSource: TrackSource;

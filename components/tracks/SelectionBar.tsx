@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MenuButton } from '@/components/library/MenuButton';
+import { HeaderBar } from '@/components/navigation/HeaderBar';
+import { HeaderTitle } from '@/components/navigation/HeaderTitle';
+import type { SheetAction } from '@/components/ui/ActionSheet';
+import { IconButton } from '@/components/ui/IconButton';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import type { TrackListController } from '@/hooks/useTrackList';
 import { useTrackSourceActions } from '@/hooks/useTrackSourceActions';
 
-import { MenuButton } from '../library/MenuButton';
-import { HeaderBar } from '../navigation/HeaderBar';
-import { HeaderTitle } from '../navigation/HeaderTitle';
-import type { SheetAction } from '../ui/ActionSheet';
-import { IconButton } from '../ui/IconButton';
 import { SelectionSheet } from './SelectionSheet';
 
 interface SelectionBarProps {

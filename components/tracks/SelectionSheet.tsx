@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { SheetAction } from '@/components/ui/ActionSheet';
 import type { TrackId } from '@/database/track';
 import { useTrackIds } from '@/hooks/useTrackIds';
 
-import type { SheetAction } from '../ui/ActionSheet';
 import { TrackSourceSheet } from './TrackSourceSheet';
 import { useFavoriteAction } from './useFavoriteAction';
 

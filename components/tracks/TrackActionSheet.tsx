@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Artwork } from '@/components/artwork/Artwork';
+import { joinDetails } from '@/components/library/joinDetails';
+import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
 import { useAppNavigation } from '@/contexts/AppNavigationContext';
 import { useOverlay } from '@/contexts/OverlayContext';
 import type { Track } from '@/database/track';
 
-import { Artwork } from '../artwork/Artwork';
-import { joinDetails } from '../library/joinDetails';
-import { ActionSheet, type SheetAction } from '../ui/ActionSheet';
 import { TrackDetailsSheet } from './TrackDetailsSheet';
 import { useFavoriteAction } from './useFavoriteAction';
 import { useOpenTrackArtist } from './useOpenTrackArtist';

@@ -2,15 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/tokens';
 import { useFormatters } from '@/contexts/FormattersContext';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { splitFileName } from '@/core/library/paths';
 import type { Track } from '@/database/track';
 import { useTrack } from '@/hooks/useTrack';
-
-import { Sheet } from '../ui/Sheet';
-import { Text } from '../ui/Text';
 
 interface TrackDetailsSheetProps {
   track: Track;

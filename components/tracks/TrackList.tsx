@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
+import type { ListSection } from '@/components/list/listSection';
+import { VirtualList, type VirtualListProps } from '@/components/list/VirtualList';
 import { useTheme } from '@/contexts/ThemeContext';
 
-import type { ListSection } from '../list/listSection';
-import { VirtualList, type VirtualListProps } from '../list/VirtualList';
 import { createTrackSection, type TrackSectionOptions } from './createTrackSection';
 
 interface TrackListProps

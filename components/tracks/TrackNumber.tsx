@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
 import { SIZES } from '@/constants/tokens';
-
-import { Icon } from '../ui/Icon';
-import { Text } from '../ui/Text';
 
 interface TrackNumberProps {
   trackNumber: number | null;

@@ -1,6 +1,14 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Artwork } from '@/components/artwork/Artwork';
+import { joinDetails } from '@/components/library/joinDetails';
+import { LoadingRow } from '@/components/list/LoadingRow';
+import { RowMenuButton } from '@/components/list/RowMenuButton';
+import type { SheetAction } from '@/components/ui/ActionSheet';
+import { Icon } from '@/components/ui/Icon';
+import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
 import { useFormatters } from '@/contexts/FormattersContext';
 import { useOverlay } from '@/contexts/OverlayContext';
 import type { Track, TrackId } from '@/database/track';
@@ -8,14 +16,6 @@ import { usePlaybackState } from '@/hooks/useStores';
 import { useTrack } from '@/hooks/useTrack';
 import type { TrackRowBinding } from '@/hooks/useTrackList';
 
-import { Artwork } from '../artwork/Artwork';
-import { joinDetails } from '../library/joinDetails';
-import { LoadingRow } from '../list/LoadingRow';
-import { RowMenuButton } from '../list/RowMenuButton';
-import type { SheetAction } from '../ui/ActionSheet';
-import { Icon } from '../ui/Icon';
-import { ListRow, type ListRowProps } from '../ui/ListRow';
-import { Text } from '../ui/Text';
 import { TrackActionSheet } from './TrackActionSheet';
 import { TrackNumber } from './TrackNumber';
 

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
 import type { TrackSource } from '@/core/library/trackSource';
 import { useTrackSourceActions } from '@/hooks/useTrackSourceActions';
 
-import { ActionSheet, type SheetAction } from '../ui/ActionSheet';
 import { useQueueActions } from './useQueueActions';
 
 interface TrackSourceSheetProps {

@@ -1,7 +1,7 @@
+import type { ListSection } from '@/components/list/listSection';
 import type { TrackId } from '@/database/track';
 import type { TrackListController } from '@/hooks/useTrackList';
 
-import type { ListSection } from '../list/listSection';
 import { TrackRow, type TrackRowAppearance } from './TrackRow';
 
 export interface TrackSectionOptions extends Pick<ListSection<TrackId>, 'getScrollLabel'> {

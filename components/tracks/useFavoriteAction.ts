@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import type { SheetAction } from '@/components/ui/ActionSheet';
 import type { TrackId } from '@/database/track';
 import { useTrackActions } from '@/hooks/useTrackActions';
-
-import type { SheetAction } from '../ui/ActionSheet';
 
 export function useFavoriteAction(trackIds: readonly TrackId[], isFavorite: boolean): SheetAction {
   const { t } = useTranslation();

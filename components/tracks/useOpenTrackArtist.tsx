@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
+import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
 import { useAppNavigation } from '@/contexts/AppNavigationContext';
 import { useOverlay } from '@/contexts/OverlayContext';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { useSnackbar } from '@/contexts/SnackbarContext';
 import { listTrackArtists, type Artist } from '@/database/artists';
 import type { Track } from '@/database/track';
-
-import { ActionSheet, type SheetAction } from '../ui/ActionSheet';
 
 /** The returned function asks which artist is meant when the track credits several. */
 export function useOpenTrackArtist(): (track: Track) => void {

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
+import { AddToPlaylistSheet } from '@/components/playlists/AddToPlaylistSheet';
+import type { SheetAction } from '@/components/ui/ActionSheet';
 import { useOverlay } from '@/contexts/OverlayContext';
 import type { TrackSource } from '@/core/library/trackSource';
 import { useTrackSourceActions } from '@/hooks/useTrackSourceActions';
-
-import { AddToPlaylistSheet } from '../playlists/AddToPlaylistSheet';
-import type { SheetAction } from '../ui/ActionSheet';
 
 /** The actions that the sheets of a track and of every other source have in common. */
 export function useQueueActions(trackSource: TrackSource): SheetAction[] {
