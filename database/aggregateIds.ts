@@ -1,9 +1,9 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
-import { listGuestArtistIds } from './credits';
+import { selectGuestArtistIds } from './credits';
 import type { Session } from './database';
-import { getObject, isInList, jsonObject } from './jsonQueries';
+import { getObject, isInList, jsonArray, jsonObject } from './jsonQueries';
 import { tracks } from './schema/tracks';
 import type { TrackId } from './track';
 
@@ -26,13 +26,11 @@ export async function listAggregateIds(
     albumGroups: collectIds(tracks.albumGroupId),
     albums: collectIds(tracks.albumId),
     artists: collectIds(tracks.firstArtistId),
+    guestArtists: jsonArray(selectGuestArtistIds(session, trackIds)),
   };
-  const [ids, guestArtistIds] = await Promise.all([
-    getObject(
-      session,
-      session.select(jsonObject(fields)).from(tracks).where(isInList(tracks.id, trackIds)),
-    ),
-    listGuestArtistIds(session, trackIds),
-  ]);
-  return { ...ids, artists: ids.artists.concat(guestArtistIds) };
+  const { guestArtists, ...ids } = await getObject(
+    session,
+    session.select(jsonObject(fields)).from(tracks).where(isInList(tracks.id, trackIds)),
+  );
+  return { ...ids, artists: ids.artists.concat(guestArtists) };
 }

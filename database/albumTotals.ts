@@ -3,7 +3,7 @@ import { and, sql } from 'drizzle-orm';
 import type { Album } from './albums';
 import { selectCommonestSpelling } from './commonestSpelling';
 import type { Session } from './database';
-import { insertRows, isInList, jsonEach, jsonObject, listObjects } from './jsonQueries';
+import { jsonEach, jsonObject, listObjects, replaceRows } from './jsonQueries';
 import { albums, type AlbumRow } from './schema/albums';
 import { tracks } from './schema/tracks';
 import { isTrackAvailable } from './tracks';
@@ -44,11 +44,10 @@ export function computeAlbumTotals(
   );
 }
 
-export async function replaceAlbums(
+export function replaceAlbums(
   session: Session,
   albumIds: readonly number[],
   rows: readonly AlbumRow[],
 ): Promise<void> {
-  await session.delete(albums).where(isInList(albums.id, albumIds));
-  await insertRows(session, albums, rows);
+  return replaceRows(session, albums, albumIds, rows);
 }

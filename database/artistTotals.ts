@@ -4,7 +4,7 @@ import type { Artist } from './artists';
 import { selectCommonestSpelling } from './commonestSpelling';
 import { selectCredits } from './credits';
 import type { Session } from './database';
-import { insertRows, isInList, jsonObject, listObjects } from './jsonQueries';
+import { isInList, jsonObject, listObjects, replaceRows } from './jsonQueries';
 import { artists, type ArtistRow } from './schema/artists';
 
 /** Sums up the available tracks of each artist. An artist without any is left out. */
@@ -37,11 +37,10 @@ export function computeArtistTotals(
   );
 }
 
-export async function replaceArtists(
+export function replaceArtists(
   session: Session,
   artistIds: readonly number[],
   rows: readonly ArtistRow[],
 ): Promise<void> {
-  await session.delete(artists).where(isInList(artists.id, artistIds));
-  await insertRows(session, artists, rows);
+  return replaceRows(session, artists, artistIds, rows);
 }

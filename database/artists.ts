@@ -3,7 +3,7 @@ import { eq, getTableColumns, gt, isNull, sql } from 'drizzle-orm';
 import type { SortOrder } from '@/constants/sortOrders';
 
 import { ALBUM_TRACK_ORDER, ARTIST_ALBUM_ORDER } from './albums';
-import { listGuestArtistIds, selectCredits } from './credits';
+import { selectCredits, selectGuestArtistIds } from './credits';
 import type { Session } from './database';
 import { isInList, listValues } from './jsonQueries';
 import { albums } from './schema/albums';
@@ -55,7 +55,7 @@ export async function listTrackArtists(session: Session, trackId: TrackId): Prom
       session,
       session.select({ id: tracks.firstArtistId }).from(tracks).where(eq(tracks.id, trackId)),
     ),
-    listGuestArtistIds(session, [trackId]),
+    listValues(session, selectGuestArtistIds(session, [trackId])),
   ]);
   return getArtists(session, artistIds.flat());
 }

@@ -2,7 +2,7 @@ import { sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import type { Session } from './database';
-import { insertRows, isInList, listValues } from './jsonQueries';
+import { insertRows, isInList, listValues, type ColumnQuery } from './jsonQueries';
 import { albumCredits, type AlbumCredit } from './schema/albumCredits';
 import { guestCredits, type GuestCredit } from './schema/guestCredits';
 import { tracks } from './schema/tracks';
@@ -31,18 +31,15 @@ export function selectCredits(isArtistSelected: (artistId: SQLiteColumn) => SQL)
 }
 
 /** In the order of each track's credits. */
-export function listGuestArtistIds(
+export function selectGuestArtistIds(
   session: Session,
   trackIds: readonly TrackId[],
-): Promise<number[]> {
-  return listValues(
-    session,
-    session
-      .select({ id: guestCredits.artistId })
-      .from(guestCredits)
-      .where(isInList(guestCredits.trackId, trackIds))
-      .orderBy(guestCredits.trackId, guestCredits.position),
-  );
+): ColumnQuery<number> {
+  return session
+    .select({ id: guestCredits.artistId })
+    .from(guestCredits)
+    .where(isInList(guestCredits.trackId, trackIds))
+    .orderBy(guestCredits.trackId, guestCredits.position);
 }
 
 export function listAlbumArtistIds(

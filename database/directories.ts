@@ -3,24 +3,16 @@ import { and, eq, gt, ne, sql, type SQL } from 'drizzle-orm';
 import type { SortOrder } from '@/constants/sortOrders';
 
 import type { Session } from './database';
-import {
-  insertRows,
-  isInList,
-  jsonEach,
-  jsonObject,
-  listObjects,
-  listValues,
-  updateRows,
-} from './jsonQueries';
+import { insertRows, jsonEach, jsonObject, listObjects, updateRows } from './jsonQueries';
 import { directories } from './schema/directories';
 import { applyDirection } from './sortedIds';
 
 type DirectoryRow = typeof directories.$inferSelect;
 
-export type NewDirectory = typeof directories.$inferInsert & Pick<DirectoryRow, 'id'>;
+export type NewDirectory = typeof directories.$inferInsert;
 export type DirectorySummary = Pick<
   DirectoryRow,
-  'path' | 'collapsedPath' | 'trackCount' | 'durationMs'
+  'path' | 'collapsedPath' | 'trackCount' | 'durationMs' | 'addedAtMs'
 >;
 
 const SUMMARY_FIELDS = {
@@ -28,6 +20,7 @@ const SUMMARY_FIELDS = {
   collapsedPath: directories.collapsedPath,
   trackCount: directories.trackCount,
   durationMs: directories.durationMs,
+  addedAtMs: directories.addedAtMs,
 };
 
 export const hasTracks: SQL = gt(directories.trackCount, 0);
@@ -116,23 +109,9 @@ export function setDirectoryFingerprints(
   return updateRows(session, directories, fingerprints);
 }
 
-export async function insertUnknownDirectories(
+export function insertUnknownDirectories(
   session: Session,
   rows: readonly NewDirectory[],
 ): Promise<void> {
-  const isListed = isInList(
-    directories.id,
-    rows.map(({ id }) => id),
-  );
-  const knownIds = new Set(
-    await listValues(
-      session,
-      session.select({ id: directories.id }).from(directories).where(isListed),
-    ),
-  );
-  await insertRows(
-    session,
-    directories,
-    rows.filter(({ id }) => !knownIds.has(id)),
-  );
+  return insertRows(session, directories, rows, 'ignore');
 }

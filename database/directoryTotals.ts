@@ -14,7 +14,7 @@ import { isTrackAvailable } from './tracks';
 async function refreshLevel(session: Session, directoryIds: readonly number[]): Promise<void> {
   await session.run(sql`
     update ${directories} set (track_count, duration_ms, added_at_ms, collapsed_path) = (
-      select total(part.track_count), total(part.duration_ms), max(part.added_at_ms),
+      select total(part.track_count), total(part.duration_ms), coalesce(max(part.added_at_ms), 0),
         iif(count(*) = 1, min(part.collapsed_path), ${directories.path})
       from (
         select child.track_count, child.duration_ms, child.added_at_ms, child.collapsed_path

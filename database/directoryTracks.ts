@@ -1,4 +1,4 @@
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import type { SortOrder } from '@/constants/sortOrders';
 
@@ -54,8 +54,7 @@ export function listSubtreeNodes(
   sortOrder: SortOrder<'directorySort'>,
 ): Promise<DirectoryNode[]> {
   const { id, parentId } = directories;
-  const trackIds: SQL<TrackId[]> =
-    sql`json(${jsonArray(selectOwnTrackIds(session, id, sortOrder))})`;
+  const trackIds = jsonArray(selectOwnTrackIds(session, id, sortOrder));
   return listObjects(
     session,
     session

@@ -32,9 +32,13 @@ export function isInList(column: SQLWrapper, values: readonly (number | string)[
   return sql`${column} in (select value from ${jsonEach(values)})`;
 }
 
-/** A subquery that returns the values of `query`, in its order, as a JSON array. */
+function aggregateValues(query: SQLWrapper): SQL {
+  return sql`with list(value) as ${query} select json_group_array(value) from list`;
+}
+
+/** A field of a jsonObject that holds the values of `query`, in its order. */
 export function jsonArray<Value>(query: ColumnQuery<Value>): SQL<Value[]> {
-  return sql`(with list(value) as ${query} select json_group_array(value) from list)`;
+  return sql`json((${aggregateValues(query)}))`;
 }
 
 async function getJsonValue<Value>(session: Session, query: SQL): Promise<Value> {
@@ -42,11 +46,12 @@ async function getJsonValue<Value>(session: Session, query: SQL): Promise<Value>
   return JSON.parse(json) as Value;
 }
 
+/** Returns the values of `query`, in its order. */
 export function listValues<Value extends number | string | null>(
   session: Session,
   query: ColumnQuery<Value>,
 ): Promise<Value[]> {
-  return getJsonValue(session, sql`select ${jsonArray(query)}`);
+  return getJsonValue(session, aggregateValues(query));
 }
 
 /** `query` selects JSON text: a jsonObject, or a `json_array(...)`. */
@@ -82,7 +87,11 @@ function encodeRows(
     }));
   const keys = fields.map(({ key }) => key);
   const arrays = rows.map((row) => keys.map((key) => row[key]));
-  return { source: sql`${jsonEach(arrays)} as source`, fields };
+  // Unless the rows are materialized, json_each renders and parses a row again for every field.
+  const source = sql`(
+    with parsed as materialized (select jsonb(value) as value from ${jsonEach(arrays)})
+    select value from parsed) as source`;
+  return { source, fields };
 }
 
 /** Inserts rows that all have the same keys, in one statement. */
@@ -90,13 +99,15 @@ export async function insertRows<Table extends SQLiteTable>(
   session: Session,
   table: Table,
   rows: readonly Row<Table>[],
+  onConflict: 'abort' | 'ignore' | 'replace' = 'abort',
 ): Promise<void> {
   if (rows.length === 0) return;
   const { source, fields } = encodeRows(table, rows);
   const names = fields.map(({ name }) => name);
   const values = fields.map(({ value }) => value);
   await session.run(
-    sql`insert into ${table} ${names} select ${sql.join(values, sql`, `)} from ${source}`,
+    sql`insert or ${sql.raw(onConflict)} into ${table} ${names}
+      select ${sql.join(values, sql`, `)} from ${source}`,
   );
 }
 
@@ -116,4 +127,20 @@ export async function updateRows<Table extends SQLiteTable & { id: SQLiteColumn 
     sql`update ${table} set ${sql.join(assignments, sql`, `)}
       from ${source} where ${table.id} = ${id?.value}`,
   );
+}
+
+/**
+ * Stores `rows`, and deletes the rows of the other `ids`. It deletes no row that it then inserts,
+ * since a concurrent read shares the connection and would see that row as gone.
+ */
+export async function replaceRows<Table extends SQLiteTable & { id: SQLiteColumn }>(
+  session: Session,
+  table: Table,
+  ids: readonly number[],
+  rows: readonly (Row<Table> & { id: number })[],
+): Promise<void> {
+  const keptIds = new Set(rows.map(({ id }) => id));
+  const deletedIds = ids.filter((id) => !keptIds.has(id));
+  await session.delete(table).where(isInList(table.id, deletedIds));
+  await insertRows(session, table, rows, 'replace');
 }

@@ -4,7 +4,7 @@ import type { SortOrder } from '@/constants/sortOrders';
 
 import type { Session } from './database';
 import { isDirectoryOrAncestor } from './directories';
-import { isInList, jsonEach, listObjects, listValues } from './jsonQueries';
+import { isInList, jsonEach, listValues } from './jsonQueries';
 import { albums } from './schema/albums';
 import { directories } from './schema/directories';
 import { tracks } from './schema/tracks';
@@ -85,6 +85,17 @@ export function listTrackIdsWhere(
   return listValues(session, session.select({ id: tracks.id }).from(tracks).where(condition));
 }
 
+/** Keeps the order and the repetitions of trackIds. */
+export async function filterAvailableTrackIds(
+  session: Session,
+  trackIds: readonly TrackId[],
+): Promise<TrackId[]> {
+  const availableIds = new Set(
+    await listTrackIdsWhere(session, and(isInList(tracks.id, trackIds), isTrackAvailable)),
+  );
+  return trackIds.filter((trackId) => availableIds.has(trackId));
+}
+
 export function listUnavailableTrackIds(session: Session): Promise<TrackId[]> {
   return listTrackIdsWhere(
     session,
@@ -104,17 +115,6 @@ export async function hasAvailableTracks(session: Session): Promise<boolean> {
     .where(isTrackAvailable)
     .limit(1);
   return rows.length > 0;
-}
-
-export function listAvailableTrackPaths(session: Session): Promise<[TrackId, string][]> {
-  return listObjects(
-    session,
-    session
-      .select({ json: sql<[TrackId, string]>`json_array(${tracks.id}, ${trackPath})` })
-      .from(tracks)
-      .innerJoin(directories, eq(directories.id, tracks.directoryId))
-      .where(isTrackAvailable),
-  );
 }
 
 /** Stores a duration that the scan could not determine. A known duration is kept. */

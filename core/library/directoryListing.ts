@@ -16,13 +16,11 @@ import { getBaseName, getParentPath, isVolumePath, ROOT_PATH } from './paths';
 type DirectorySortOrder = SortOrder<'directorySort'>;
 
 /** A row of a listing. Its totals cover the whole subtree. */
-export interface Subdirectory {
+export interface Subdirectory extends Omit<DirectorySummary, 'collapsedPath'> {
   /** For a chain of directories that each hold only the next, the path of the last. */
   path: string;
   /** The last segment of `path`, which for a volume is its id. */
   name: string;
-  trackCount: number;
-  durationMs: number;
 }
 
 export interface DirectoryListing {
@@ -32,14 +30,9 @@ export interface DirectoryListing {
 }
 
 /** A volume is never collapsed, since its name is what tells two `Music` directories apart. */
-function collapseChain({
-  path,
-  collapsedPath,
-  trackCount,
-  durationMs,
-}: DirectorySummary): Subdirectory {
+function collapseChain({ path, collapsedPath, ...totals }: DirectorySummary): Subdirectory {
   const rowPath = isVolumePath(path) ? path : collapsedPath;
-  return { path: rowPath, name: getBaseName(rowPath), trackCount, durationMs };
+  return { path: rowPath, name: getBaseName(rowPath), ...totals };
 }
 
 async function readListing(

@@ -4,7 +4,7 @@ import { listArtistTrackIds } from '@/database/artists';
 import type { Session } from '@/database/database';
 import { listPlaylistTrackIds } from '@/database/playlistItems';
 import type { TrackId } from '@/database/track';
-import { listLibraryTrackIds, listUnavailableTrackIds } from '@/database/tracks';
+import { filterAvailableTrackIds, listLibraryTrackIds } from '@/database/tracks';
 
 import { listCollectionTrackIds } from './collections';
 import { listSubtreeTrackIds } from './directoryListing';
@@ -37,9 +37,7 @@ export async function listTrackIds(
       return listCollectionTrackIds(session, trackSource.collectionId, nowMs);
     case 'search':
       return (await searchLibrary(session, trackSource.query)).trackIds;
-    case 'selection': {
-      const unavailableIds = new Set(await listUnavailableTrackIds(session));
-      return trackSource.trackIds.filter((trackId) => !unavailableIds.has(trackId));
-    }
+    case 'selection':
+      return filterAvailableTrackIds(session, trackSource.trackIds);
   }
 }

@@ -5,9 +5,9 @@ export interface Credit {
   name: string;
 }
 
-const BRACKETED_GUEST_PATTERN = /[([](?:feat\.|ft\.|featuring\s)([^)\]]*)[)\]]?/gi;
+const BRACKETED_GUEST_PATTERN = /[([](?:feat\.|ft\.|featuring\s)((?:[^()\]]|\([^()]*\))*)[)\]]?/gi;
 /** A marker needs a name on each side, so that `Little Feat.` and `Daft. Club` stay whole. */
-const CREDIT_SEPARATOR_PATTERN = /;|\s(?:feat\.|ft\.|featuring\s)(?=.)/i;
+const CREDIT_SEPARATOR_PATTERN = /;|,?\s(?:feat\.|ft\.|featuring\s)(?=.)/i;
 
 /** Lists the distinct artists that an artist tag credits. `,`, `&` and `/` are parts of names. */
 export function parseCredits(artist: string | null): Credit[] {

@@ -79,14 +79,16 @@ function parseNumberPrefix(
 
 /** `stripsNumberPrefix` is the file's hasNumberPrefix. The title is never empty. */
 export function parseFileName(fileName: string, stripsNumberPrefix: boolean): ParsedFileName {
-  const name = getSpacedName(fileName) || fileName;
+  const name = getSpacedName(fileName);
   const prefix = stripsNumberPrefix ? parseNumberPrefix(name) : null;
   const text = name.slice(prefix?.length) || name;
   const separatorIndex = text.search(ARTIST_SEPARATOR_PATTERN);
+  const hasArtist = separatorIndex > 0;
+  const title = hasArtist ? text.slice(separatorIndex + ARTIST_SEPARATOR_LENGTH).trim() : text;
 
   return {
-    title: separatorIndex > 0 ? text.slice(separatorIndex + ARTIST_SEPARATOR_LENGTH).trim() : text,
-    artist: separatorIndex > 0 ? text.slice(0, separatorIndex).trim() : null,
+    title: title || fileName,
+    artist: hasArtist ? text.slice(0, separatorIndex).trim() : null,
     trackNumber: prefix?.trackNumber ?? null,
     discNumber: prefix?.discNumber ?? null,
   };

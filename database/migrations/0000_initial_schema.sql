@@ -46,7 +46,7 @@ CREATE TABLE `directories` (
 	`fingerprint` integer DEFAULT 0 NOT NULL,
 	`track_count` integer DEFAULT 0 NOT NULL,
 	`duration_ms` integer DEFAULT 0 NOT NULL,
-	`added_at_ms` integer,
+	`added_at_ms` integer DEFAULT 0 NOT NULL,
 	`collapsed_path` text NOT NULL
 );
 --> statement-breakpoint
@@ -186,4 +186,4 @@ CREATE INDEX `tracks_by_album_group` ON `tracks` (`album_group_id`) WHERE album_
 CREATE INDEX `tracks_by_last_play` ON `tracks` (`last_played_at_ms`) WHERE last_played_at_ms is not null;--> statement-breakpoint
 CREATE INDEX `favorite_tracks` ON `tracks` (`is_favorite`,`title_key`) WHERE is_favorite = 1;--> statement-breakpoint
 CREATE INDEX `pending_tracks` ON `tracks` (`is_tag_read_pending`) WHERE is_tag_read_pending = 1 and file_status <> 'missing' and is_excluded = 0;--> statement-breakpoint
-CREATE INDEX `unavailable_tracks` ON `tracks` (`id`) WHERE file_status <> 'present' or is_excluded = 1;
+CREATE INDEX `unavailable_tracks` ON `tracks` (`id`,`file_status`,`is_excluded`) WHERE file_status <> 'present' or is_excluded = 1;

@@ -16,7 +16,8 @@ export const directories = sqliteTable(
     // Over the available tracks of the subtree.
     trackCount: integer('track_count').notNull().default(0),
     durationMs: integer('duration_ms').notNull().default(0),
-    addedAtMs: integer('added_at_ms'),
+    /** That of the newest one. */
+    addedAtMs: integer('added_at_ms').notNull().default(0),
     /** The deepest directory that holds all of them. */
     collapsedPath: text('collapsed_path').notNull(),
   },

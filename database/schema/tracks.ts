@@ -89,7 +89,7 @@ export const tracks = sqliteTable(
       .on(table.isTagReadPending)
       .where(sql`is_tag_read_pending = 1 and file_status <> 'missing' and is_excluded = 0`),
     index('unavailable_tracks')
-      .on(table.id)
+      .on(table.id, table.fileStatus, table.isExcluded)
       .where(sql`file_status <> 'present' or is_excluded = 1`),
   ],
 );

@@ -1,9 +1,9 @@
 import { parseArgs } from 'node:util';
 
-import { inspectDirectory } from '../inspect/inspectDirectory';
-import { openPlaylistDocument } from '../inspect/playlistReport';
 import { parseDirectoryArgument } from './options';
 import { CommandError, runCommand } from './runCommand';
+import { inspectDirectory } from '../inspect/inspectDirectory';
+import { openPlaylistDocument } from '../inspect/playlistReport';
 
 const USAGE = 'npm run inspect -- DIRECTORY [--playlist FILE] [--search QUERY]';
 

@@ -67,11 +67,10 @@ function createFileNameKey(fileName: string): string {
 }
 
 export function createNewTrack(file: IndexedFile, addedAtMs: number): NewTrack {
-  return {
-    ...interpretTags(file, null),
-    ...file,
+  // Spreading this many fields costs more than deriving them.
+  return Object.assign(interpretTags(file, null), file, {
     fileNameKey: createFileNameKey(file.fileName),
     format: getAudioFormat(file.fileName),
     addedAtMs,
-  };
+  });
 }

@@ -19,7 +19,7 @@ const PROGRESS_INTERVAL_MS = 200;
 // tracks read so far or has lasted BATCH_DURATION_MS, and sooner only for tracks that are on screen.
 const FIRST_BATCH_SIZE = 500;
 const BATCH_DURATION_MS = 3000;
-const PRIORITY_BATCH_DURATION_MS = 400;
+const PRIORITY_BATCH_DURATION_MS = 1000;
 
 /**
  * Phase two: reads the tags of every pending track, committing in batches. Returns false if it

@@ -19,13 +19,12 @@ function createReadTrack(
   track: PendingTrack,
   { tags, durationMs, sizeBytes }: AudioMetadata,
 ): ReadTrack {
-  return {
-    ...interpretTags(track, tags),
+  return Object.assign(interpretTags(track, tags), {
     id: track.id,
     durationMs: track.durationMs ?? durationMs,
     sizeBytes,
     isTagReadPending: false,
-  };
+  });
 }
 
 /** Never rejects, so that no file stops a scan. */
