@@ -31,6 +31,8 @@ export interface ReadMetadataOptions {
 
 /** Each method takes a library path, and rejects only when the file cannot be opened or read. */
 export interface TagReader {
+  /** How many reads are worth starting together: 1 where reading blocks the JavaScript thread. */
+  concurrentReadCount: number;
   readMetadata(path: string, options: ReadMetadataOptions): Promise<AudioMetadata>;
   readArtwork(path: string): Promise<EmbeddedImage | null>;
 }

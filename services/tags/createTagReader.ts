@@ -11,7 +11,10 @@ interface ParsedFile {
 }
 
 /** The TagReader of every platform: only `openFile` differs between a phone, a browser and Node. */
-export function createTagReader(openFile: (path: string) => Promise<ByteSource>): TagReader {
+export function createTagReader(
+  openFile: (path: string) => Promise<ByteSource>,
+  concurrentReadCount = 1,
+): TagReader {
   async function parseFile(path: string, options: ReadMetadataOptions): Promise<ParsedFile> {
     const source = await openFile(path);
     try {
@@ -23,6 +26,7 @@ export function createTagReader(openFile: (path: string) => Promise<ByteSource>)
   }
 
   return {
+    concurrentReadCount,
     async readMetadata(path, options) {
       const { metadata, sizeBytes } = await parseFile(path, options);
       if (metadata === null) return { tags: null, durationMs: null, sizeBytes };

@@ -2,18 +2,12 @@ import type { IAudioMetadata } from 'music-metadata';
 
 import type { AudioTags, EmbeddedImage } from '../tagReader';
 
-/** Keeps a damaged length field from storing megabytes of audio data as a title. */
-const MAX_TAG_TEXT_LENGTH = 1000;
 const MAX_YEAR = 9999;
-/** NUL and unpaired surrogates, neither of which survives a round trip through SQLite. */
-const UNSTORABLE_CHARACTER_PATTERN = /[\0\ud800-\udfff]+/gu;
 /** The artist field of ID3v2.2, ID3v2.3 and later, Vorbis comments and APE, MP4, RIFF and ASF. */
 const ARTIST_TAG_ID_PATTERN = /^(TP1|TPE1|ARTIST|©ART|IART|AUTHOR)$/i;
 
 function cleanText(value: unknown): string | null {
-  if (typeof value !== 'string') return null;
-  const text = value.slice(0, MAX_TAG_TEXT_LENGTH).replace(UNSTORABLE_CHARACTER_PATTERN, ' ');
-  return text.trim() || null;
+  return (typeof value === 'string' && value.trim()) || null;
 }
 
 function cleanInteger(value: unknown, max = Number.MAX_SAFE_INTEGER): number | null {

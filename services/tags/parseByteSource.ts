@@ -1,37 +1,57 @@
 import {
   CouldNotDetermineFileTypeError,
   parseFromTokenizer,
+  UnsupportedFileTypeError,
   type IAudioMetadata,
 } from 'music-metadata';
-import { ReadAheadTokenizer, type IRandomAccessTokenizer } from 'strtok3';
 
-import { BYTES_PER_MEGABYTE, MAX_TAG_READ_BYTES } from '@/constants/limits';
+import { MAX_TAG_READ_BYTES } from '@/constants/limits';
 
 import type { ReadMetadataOptions } from '../tagReader';
+import { BoundedTokenizer } from './boundedTokenizer';
 import type { ByteSource } from './byteSource';
 import { ByteSourceTokenizer, FileReadError } from './byteSourceTokenizer';
 
-const READ_AHEAD_BYTES = 64 * 1024;
-/** Leaves room for overlapping reads, so that counting frames never costs a file its tags. */
-const MAX_FRAME_COUNT_FILE_BYTES = MAX_TAG_READ_BYTES - 2 * BYTES_PER_MEGABYTE;
+interface ParseMode {
+  isCountingFrames: boolean;
+  maxTokenCount: number;
+}
+
+const HEADERS_ONLY: ParseMode = { isCountingFrames: false, maxTokenCount: 10_000 };
+/** Enough for 16 minutes of MP3 frames. A longer file gets its duration when it is played. */
+const ALL_FRAMES: ParseMode = { isCountingFrames: true, maxTokenCount: 150_000 };
+
+function isDetectionError(error: unknown): boolean {
+  return (
+    error instanceof CouldNotDetermineFileTypeError || error instanceof UnsupportedFileTypeError
+  );
+}
+
+function ignoreContentError(error: unknown): null {
+  if (error instanceof FileReadError) throw error;
+  return null;
+}
 
 /**
  * The content selects the parser, because an extension can be wrong. The extension decides only
- * where no signature is found, as in an MP3 file with padding before its first frame.
+ * where detection fails: an MP3 file with padding before its first frame, an M4A file of brand 3GP.
  */
-async function parseByContentOrExtension(
-  tokenizer: IRandomAccessTokenizer,
+async function parseFile(
+  file: ByteSourceTokenizer,
   path: string,
-  canCountFrames: boolean,
+  { isCountingFrames, maxTokenCount }: ParseMode,
 ): Promise<IAudioMetadata | null> {
+  const tokenizer = new BoundedTokenizer(file, maxTokenCount);
+  const options = { duration: isCountingFrames };
   try {
-    return await parseFromTokenizer(tokenizer, { duration: canCountFrames });
+    return await parseFromTokenizer(tokenizer, options);
   } catch (error) {
-    if (!(error instanceof CouldNotDetermineFileTypeError)) throw error;
+    if (!isDetectionError(error)) throw error;
     tokenizer.fileInfo.path = path;
-    const metadata = await parseFromTokenizer(tokenizer, {});
-    // The MPEG parser finds frame headers in any bytes: only a tag shows that the file is audio.
-    return metadata.format.tagTypes.length > 0 ? metadata : null;
+    const metadata = await parseFromTokenizer(tokenizer, options);
+    // The MPEG parser finds frame headers in any bytes: only a tag or a track proves the format.
+    const { tagTypes, trackInfo } = metadata.format;
+    return tagTypes.length > 0 || trackInfo.length > 0 ? metadata : null;
   }
 }
 
@@ -41,15 +61,10 @@ export async function parseByteSource(
   path: string,
   { isDurationRequired }: ReadMetadataOptions,
 ): Promise<IAudioMetadata | null> {
-  const tokenizer = new ReadAheadTokenizer(new ByteSourceTokenizer(source), {
-    windowSize: READ_AHEAD_BYTES,
-    maxBufferSize: MAX_TAG_READ_BYTES,
-  });
-  const canCountFrames = isDurationRequired && source.sizeBytes <= MAX_FRAME_COUNT_FILE_BYTES;
-  try {
-    return await parseByContentOrExtension(tokenizer, path, canCountFrames);
-  } catch (error) {
-    if (error instanceof FileReadError) throw error;
-    return null;
-  }
+  const file = new ByteSourceTokenizer(source);
+  const metadata = await parseFile(file, path, HEADERS_ONLY).catch(ignoreContentError);
+  const canCountFrames = isDurationRequired && source.sizeBytes <= MAX_TAG_READ_BYTES;
+  if (metadata === null || metadata.format.duration !== undefined || !canCountFrames)
+    return metadata;
+  return (await parseFile(file, path, ALL_FRAMES).catch(ignoreContentError)) ?? metadata;
 }
