@@ -18,7 +18,7 @@ export interface DemoAlbum {
 /** All names are invented. */
 export const DEMO_ALBUMS: readonly DemoAlbum[] = [
   {
-    directoryPath: 'Rock/Blue Harbor/2023 Coastline',
+    directoryPath: 'Music/Rock/Blue Harbor/2023 Coastline',
     title: 'Coastline',
     artist: 'Blue Harbor',
     year: 2023,
@@ -30,7 +30,7 @@ export const DEMO_ALBUMS: readonly DemoAlbum[] = [
     ],
   },
   {
-    directoryPath: 'Rock/Blue Harbor/2019 Low Tide',
+    directoryPath: 'Music/Rock/Blue Harbor/2019 Low Tide',
     title: 'Low Tide',
     artist: 'Blue Harbor',
     year: 2019,
@@ -39,7 +39,7 @@ export const DEMO_ALBUMS: readonly DemoAlbum[] = [
     discs: [['Breakwater', 'Driftwood', 'Blue Harbor feat. Mira Sol - Northern Pier', 'Gulls']],
   },
   {
-    directoryPath: 'Rock/North Arcade - Maps',
+    directoryPath: 'Music/Rock/North Arcade - Maps',
     title: 'Maps',
     artist: 'North Arcade',
     year: 2021,
@@ -48,7 +48,7 @@ export const DEMO_ALBUMS: readonly DemoAlbum[] = [
     discs: [['Atlas', 'Contour Lines', 'Due West', 'You Are Here']],
   },
   {
-    directoryPath: 'Electronic/Mira Sol/Daybreak',
+    directoryPath: 'Music/Electronic/Mira Sol/Daybreak',
     title: 'Daybreak',
     artist: 'Mira Sol',
     year: 2024,
@@ -57,7 +57,7 @@ export const DEMO_ALBUMS: readonly DemoAlbum[] = [
     discs: [['Afterglow', 'Bloom', 'First Light', 'Glass Garden', 'Solar Wind']],
   },
   {
-    directoryPath: 'Electronic/Mira Sol/Upstairs',
+    directoryPath: 'Music/Electronic/Mira Sol/Upstairs',
     title: 'Upstairs',
     artist: 'Mira Sol',
     year: 2020,
@@ -66,7 +66,7 @@ export const DEMO_ALBUMS: readonly DemoAlbum[] = [
     discs: [['Mezzanine', 'Rooftop', 'Skylight']],
   },
   {
-    directoryPath: 'Electronic/Paper Lanterns - Signals',
+    directoryPath: 'Music/Electronic/Paper Lanterns - Signals',
     title: 'Signals',
     artist: 'Paper Lanterns',
     year: 2022,
@@ -75,7 +75,7 @@ export const DEMO_ALBUMS: readonly DemoAlbum[] = [
     discs: [['Amber Lights', 'Carrier Wave', 'Long Distance', 'Relay']],
   },
   {
-    directoryPath: 'Jazz/The Odile Marsh Trio - Corner Table',
+    directoryPath: 'Music/Jazz/The Odile Marsh Trio - Corner Table',
     title: 'Corner Table',
     artist: 'The Odile Marsh Trio',
     year: 2017,
@@ -84,7 +84,7 @@ export const DEMO_ALBUMS: readonly DemoAlbum[] = [
     discs: [['Closing Time Stroll', 'Espresso for Two', 'Rain on Fifth', 'Velvet Coat']],
   },
   {
-    directoryPath: 'Jazz/月見カルテット - 夜の散歩',
+    directoryPath: 'Music/Jazz/月見カルテット - 夜の散歩',
     title: '夜の散歩',
     artist: '月見カルテット',
     year: 2018,
@@ -93,7 +93,7 @@ export const DEMO_ALBUMS: readonly DemoAlbum[] = [
     discs: [['三日月', '雨あがり', '終電のあとで']],
   },
   {
-    directoryPath: 'Classical/Вера Лесная - Зимние этюды',
+    directoryPath: 'Music/Classical/Вера Лесная - Зимние этюды',
     title: 'Зимние этюды',
     artist: 'Вера Лесная',
     year: 2015,
@@ -102,7 +102,7 @@ export const DEMO_ALBUMS: readonly DemoAlbum[] = [
     discs: [['Первый снег', 'Тихий вечер', 'Оттепель']],
   },
   {
-    directoryPath: 'Classical/Ilse Verhoeven - Cloister Preludes',
+    directoryPath: 'Music/Classical/Ilse Verhoeven - Cloister Preludes',
     title: 'Cloister Preludes',
     artist: 'Ilse Verhoeven',
     year: 2012,
@@ -111,7 +111,7 @@ export const DEMO_ALBUMS: readonly DemoAlbum[] = [
     discs: [['Prelude No. 1', 'Prelude No. 2', 'Prelude No. 10']],
   },
   {
-    directoryPath: 'Folk/Fern & Field - Understory',
+    directoryPath: 'Music/Folk/Fern & Field - Understory',
     title: 'Understory',
     artist: 'Fern & Field',
     year: 2020,
@@ -121,7 +121,7 @@ export const DEMO_ALBUMS: readonly DemoAlbum[] = [
     discs: [['Canopy', 'Moss and Stone', 'The Long Meadow', 'Wren']],
   },
   {
-    directoryPath: 'Folk/Río Lento - Costa',
+    directoryPath: 'Music/Folk/Río Lento - Costa',
     title: 'Costa',
     artist: 'Río Lento',
     year: 2016,
@@ -130,7 +130,7 @@ export const DEMO_ALBUMS: readonly DemoAlbum[] = [
     discs: [['Ánimo', 'Brisa del Sur', 'Mañana Clara', 'Último Verano']],
   },
   {
-    directoryPath: 'Late Night Mix',
+    directoryPath: 'Music/Late Night Mix',
     title: 'Late Night Mix',
     artist: null,
     year: 2025,
@@ -149,14 +149,14 @@ export const DEMO_ALBUMS: readonly DemoAlbum[] = [
 ];
 
 export const UNTAGGED_SONGS: readonly { path: string; style: Style }[] = [
-  { path: 'Downloads/07 - Blue Harbor - Night Train.mp3', style: STYLES.rock },
-  { path: 'Downloads/Juno_Vale_-_Paper_Moon_Motel.mp3', style: STYLES.latin },
-  { path: 'Downloads/Lo-Fi.mp3', style: STYLES.jazz },
-  { path: 'Rock/Blue Harbor/Blue Harbor - Harbor Lights (Live).mp3', style: STYLES.folk },
+  { path: 'Music/Downloads/07 - Blue Harbor - Night Train.mp3', style: STYLES.rock },
+  { path: 'Music/Downloads/Juno_Vale_-_Paper_Moon_Motel.mp3', style: STYLES.latin },
+  { path: 'Music/Downloads/Lo-Fi.mp3', style: STYLES.jazz },
+  { path: 'Music/Rock/Blue Harbor/Blue Harbor - Harbor Lights (Live).mp3', style: STYLES.folk },
 ];
 
 export const VOICE_NOTE_PATHS: readonly string[] = [
-  'Voice notes/Chorus idea.wav',
-  'Voice notes/Tune from the bus.wav',
-  'Voice notes/Whistled intro.wav',
+  'Music/Voice notes/Chorus idea.wav',
+  'Music/Voice notes/Tune from the bus.wav',
+  'Music/Voice notes/Whistled intro.wav',
 ];

@@ -1,35 +1,69 @@
-import { existsSync } from 'node:fs';
-import { mkdir, mkdtemp, rename, rm, writeFile } from 'node:fs/promises';
-import { dirname, join, resolve } from 'node:path';
+import { join } from 'node:path';
 
-import { generateDemoFiles } from './generateDemoFiles';
+import { renderArtwork } from '../artwork/renderArtwork';
+import { encodeId3Tag, type FileTags } from '../audio/id3Encoder';
+import { createFrameEncoder } from '../audio/mp3Encoder';
+import {
+  CACHE_DIRECTORY,
+  ensureGeneratedDirectory,
+  type GeneratedFile,
+} from '../node/generatedDirectory';
+import { createRandom } from '../node/random';
+import { DEMO_ALBUMS, UNTAGGED_SONGS, VOICE_NOTE_PATHS, type DemoAlbum } from './catalog';
+import { encodeSong, encodeVoiceNote } from './encodeSong';
+import { createSynthesizer } from './synthesizer';
 
 /** Increment the version after changing the generator, so that every checkout regenerates. */
-const DEMO_DIRECTORY = resolve(__dirname, '../../.cache/demo-library-v1');
+const DEMO_DIRECTORY = join(CACHE_DIRECTORY, 'demo-library-v1');
+const ARTWORK_WIDTH_PX = 720;
+const SEED = 1;
 
-async function writeDemoFiles(outputDirectory: string): Promise<void> {
-  for await (const { path, bytes } of generateDemoFiles()) {
-    const filePath = join(outputDirectory, 'Music', path);
-    await mkdir(dirname(filePath), { recursive: true });
-    await writeFile(filePath, bytes);
-  }
+function listAlbumTracks(album: DemoAlbum): { path: string; tags: FileTags }[] {
+  const albumArtist = album.artist ?? undefined;
+  const albumTags = {
+    album: album.title,
+    albumArtist,
+    year: album.year,
+    isCompilation: !albumArtist,
+  };
+
+  return album.discs.flatMap((entries, discIndex) =>
+    entries.map((entry, trackIndex) => {
+      const [discNumber, trackNumber] = [discIndex + 1, trackIndex + 1];
+      const [title, artist = albumArtist] = entry.split(' - ').reverse();
+      const discSegment = album.discs.length > 1 ? `/Disc ${discNumber}` : '';
+      const fileName = `${String(trackNumber).padStart(2, '0')} ${title}.mp3`;
+      return {
+        path: `${album.directoryPath}${discSegment}/${fileName}`,
+        tags: { ...albumTags, title, artist, discNumber, trackNumber },
+      };
+    }),
+  );
 }
 
-/**
- * Resolves to the directory that holds the demo's Music directory. The first call generates it
- * under a temporary name, so that an interrupted or concurrent run never exposes a partial library.
- */
-export async function ensureDemoLibrary(): Promise<string> {
-  if (existsSync(DEMO_DIRECTORY)) return DEMO_DIRECTORY;
-  await mkdir(dirname(DEMO_DIRECTORY), { recursive: true });
-  const temporaryDirectory = await mkdtemp(`${DEMO_DIRECTORY}-incomplete-`);
-  try {
-    await writeDemoFiles(temporaryDirectory);
-    await rename(temporaryDirectory, DEMO_DIRECTORY);
-  } catch (error) {
-    await rm(temporaryDirectory, { recursive: true });
-    // rename fails when a concurrent run has finished first, with the same files.
-    if (!existsSync(DEMO_DIRECTORY)) throw error;
+/** Yields the same files on every run. */
+async function* generateDemoFiles(): AsyncGenerator<GeneratedFile> {
+  const dependencies = {
+    synthesizer: createSynthesizer(),
+    encodeFrames: await createFrameEncoder(),
+    random: createRandom(SEED),
+  };
+
+  for (const album of DEMO_ALBUMS) {
+    const image = await renderArtwork(album.artwork, ARTWORK_WIDTH_PX);
+    if (album.hasCoverFile) yield { path: `${album.directoryPath}/cover.png`, bytes: image };
+    for (const { path, tags } of listAlbumTracks(album)) {
+      const id3Tag = encodeId3Tag(tags, album.hasCoverFile ? undefined : image);
+      yield { path, bytes: Buffer.concat([id3Tag, encodeSong(dependencies, album.style)]) };
+    }
   }
-  return DEMO_DIRECTORY;
+  for (const { path, style } of UNTAGGED_SONGS) {
+    yield { path, bytes: encodeSong(dependencies, style) };
+  }
+  for (const path of VOICE_NOTE_PATHS) yield { path, bytes: encodeVoiceNote(dependencies) };
+}
+
+/** Resolves to the directory that holds the demo's Music directory, generating it on first use. */
+export function ensureDemoLibrary(): Promise<string> {
+  return ensureGeneratedDirectory(DEMO_DIRECTORY, generateDemoFiles());
 }

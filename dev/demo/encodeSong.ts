@@ -1,4 +1,4 @@
-import { encodeFrames } from '../audio/mp3Encoder';
+import type { FrameEncoder } from '../audio/mp3Encoder';
 import { joinFrames, SAMPLES_PER_FRAME, type Mp3Frame } from '../audio/mp3Frames';
 import { countSamples } from '../audio/pcm';
 import { encodeWav } from '../audio/wavEncoder';
@@ -14,6 +14,12 @@ const BEATS_PER_SECTION = STEPS_PER_SECTION / 4;
 const MIN_SONG_MS = 95_000;
 const MAX_SONG_MS = 225_000;
 
+interface SongDependencies {
+  synthesizer: Synthesizer;
+  encodeFrames: FrameEncoder;
+  random: Random;
+}
+
 /** Rounds the tempo so that a section is a whole number of MP3 frames. */
 function pickSectionFrameCount(style: Style, random: Random): number {
   const sectionMs = (BEATS_PER_SECTION * 60_000) / random.pickInteger(...style.beatsPerMinute);
@@ -21,14 +27,13 @@ function pickSectionFrameCount(style: Style, random: Random): number {
 }
 
 /** Encodes each section once and repeats its frames: whole songs would take a minute to encode. */
-export async function encodeSong(
-  synthesizer: Synthesizer,
+export function encodeSong(
+  { synthesizer, encodeFrames, random }: SongDependencies,
   style: Style,
-  random: Random,
-): Promise<Buffer> {
+): Buffer {
   const frameCount = pickSectionFrameCount(style, random);
   const sectionSampleCount = frameCount * SAMPLES_PER_FRAME;
-  const frames = await encodeFrames(
+  const frames = encodeFrames(
     synthesizer.renderNotes(composeSong(style, random), sectionSampleCount / STEPS_PER_SECTION),
   );
   const getSectionFrames = (section: number): Mp3Frame[] =>
@@ -43,7 +48,7 @@ export async function encodeSong(
 }
 
 /** Returns a WAV file of about ten seconds: one unaccompanied, whistled verse. */
-export function encodeVoiceNote(synthesizer: Synthesizer, random: Random): Buffer {
+export function encodeVoiceNote({ synthesizer, random }: SongDependencies): Buffer {
   const melody = composeSong(STYLES.folk, random)
     .filter((note) => note.instrument === STYLES.folk.melodyInstrument)
     .map((note) => ({ ...note, startStep: note.startStep - VERSE * STEPS_PER_SECTION }))

@@ -29,10 +29,12 @@ function addReverb(drySamples: Float32Array): Float32Array {
 function normalizePeak(samples: Float32Array): Float32Array {
   let peak = 0;
   for (let index = 0; index < samples.length; index += 1) {
-    peak = Math.max(peak, Math.abs(samples[index] ?? 0));
+    const amplitude = Math.abs(samples[index] ?? 0);
+    if (amplitude > peak) peak = amplitude;
   }
+  const gain = PEAK_AMPLITUDE / peak;
   for (let index = 0; index < samples.length; index += 1) {
-    samples[index] = ((samples[index] ?? 0) * PEAK_AMPLITUDE) / peak;
+    samples[index] = (samples[index] ?? 0) * gain;
   }
   return samples;
 }
