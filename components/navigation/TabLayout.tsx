@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Surface } from '@/components/ui/Surface';
 import { RADIUS, SPACING } from '@/constants/tokens';
 import { useAppNavigation } from '@/contexts/AppNavigationContext';
-import { useTheme } from '@/contexts/ThemeContext';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 
 import { HeaderBar } from './HeaderBar';
 import { HeaderTitle } from './HeaderTitle';
@@ -19,13 +19,10 @@ interface TabLayoutProps {
   children?: ReactNode;
 }
 
-/** Below this width, at a font scale of 1, a large title does not fit beside the three buttons. */
-const MIN_LARGE_TITLE_WIDTH = 350;
-
 export function TabLayout({ title, header, children }: TabLayoutProps): ReactElement {
   const { t } = useTranslation();
   const { openScreen } = useAppNavigation();
-  const isNarrow = useWindowDimensions().width / useTheme().fontScale < MIN_LARGE_TITLE_WIDTH;
+  const isNarrow = useIsNarrow();
 
   return (
     <View style={styles.screen}>

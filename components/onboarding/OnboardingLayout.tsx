@@ -61,8 +61,8 @@ export function OnboardingLayout({ topics, children }: OnboardingLayoutProps): R
 
 const styles = StyleSheet.create({
   column: { width: '100%', maxWidth: 480, alignSelf: 'center' },
-  content: { flexGrow: 1, justifyContent: 'center', padding: SPACING.sm },
+  content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.xs, padding: SPACING.sm },
   illustration: { alignItems: 'center' },
-  title: { marginTop: SPACING.xl, marginBottom: SPACING.md, marginHorizontal: SPACING.md },
+  title: { marginTop: SPACING.lg, marginBottom: SPACING.md, marginHorizontal: SPACING.md },
   buttons: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
 });

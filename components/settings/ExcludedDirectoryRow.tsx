@@ -18,7 +18,8 @@ export function ExcludedDirectoryRow({ directoryPath }: { directoryPath: string 
     <SettingRow
       icon="folder-off"
       title={name}
-      subtitle={getDirectoryLocation(getParentPath(directoryPath))}
+      // The spaces let a long path wrap between its segments.
+      subtitle={getDirectoryLocation(getParentPath(directoryPath)).replaceAll('/', ' / ')}
       trailing={
         <Button
           variant="text"

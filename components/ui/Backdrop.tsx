@@ -10,7 +10,7 @@ import { useTheme } from '@/contexts/ThemeContext';
 
 import { createThemedStyles } from './createThemedStyles';
 
-const ARTWORK_BLUR_RADIUS = 56;
+const ARTWORK_BLUR_RADIUS = 64;
 
 /** The opaque ground of a screen, so that no screen beneath shows through it. */
 export function Backdrop({ style, children, ...viewProps }: ViewProps): ReactElement {
@@ -68,5 +68,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     pointerEvents: 'none',
   },
   // Oversized because a blur fades out at its edges, and saturated because dimming dulls it.
-  artwork: { position: 'absolute', inset: -ARTWORK_BLUR_RADIUS, filter: 'saturate(2)' },
+  artwork: {
+    position: 'absolute',
+    inset: -ARTWORK_BLUR_RADIUS,
+    filter: 'contrast(0.75) saturate(4)',
+  },
 }));

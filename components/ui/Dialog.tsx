@@ -33,7 +33,7 @@ export function Dialog({ title, message, actions, onClose, children }: DialogPro
     <ModalFrame label={title} progress={progress} onDismiss={onClose}>
       <View style={[styles.area, { marginTop: insets.top, marginBottom: insets.bottom }]}>
         <Animated.View style={[styles.dialog, zoomStyle]}>
-          <Surface isFloating radius={RADIUS.sheet} style={styles.surface}>
+          <Surface isOpaque radius={RADIUS.sheet} style={styles.surface}>
             <ScrollView
               alwaysBounceVertical={false}
               keyboardShouldPersistTaps="handled"

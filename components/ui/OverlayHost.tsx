@@ -1,4 +1,3 @@
-import { BlurTargetView } from 'expo-blur';
 import {
   useEffect,
   useMemo,
@@ -11,7 +10,6 @@ import {
 import { StyleSheet, View } from 'react-native';
 
 import { DURATIONS_MS } from '@/constants/tokens';
-import { BlurTargetContext } from '@/contexts/BlurTargetContext';
 import { OverlayContext, type OverlayController } from '@/contexts/OverlayContext';
 import { OverlayPhaseContext } from '@/contexts/OverlayPhaseContext';
 
@@ -25,14 +23,13 @@ interface Overlay {
 }
 
 /**
- * Draws overlays and the snackbar above `children`. React Native's Modal is a separate window, in
- * which Android cannot blur the app, the layout direction is lost, and the snackbar is covered.
+ * Draws overlays and the snackbar above `children`. React Native's Modal is a separate window,
+ * which covers the snackbar, and iOS cannot present one while another is closing.
  */
 export function OverlayHost({ children }: PropsWithChildren): ReactElement {
   const [overlays, setOverlays] = useState<readonly Overlay[]>([]);
   const nextId = useRef(0);
   const restoreFocus = useRef<RestoreFocus>(undefined);
-  const blurTarget = useRef<View>(null);
   const activeOverlay = overlays.findLast(({ isClosing }) => !isClosing);
   const isCovered = activeOverlay !== undefined;
 
@@ -63,22 +60,18 @@ export function OverlayHost({ children }: PropsWithChildren): ReactElement {
 
   return (
     <OverlayContext value={controller}>
-      <BlurTargetView ref={blurTarget} style={styles.fill}>
-        <View aria-hidden={isCovered} inert={isCovered} collapsable={false} style={styles.fill}>
-          {children}
-        </View>
-      </BlurTargetView>
-      <BlurTargetContext value={blurTarget}>
-        {overlays.map((overlay) => {
-          const inactivePhase = overlay.isClosing ? 'closing' : 'covered';
-          const phase = overlay === activeOverlay ? 'active' : inactivePhase;
-          return (
-            <OverlayPhaseContext key={overlay.id} value={phase}>
-              {overlay.content}
-            </OverlayPhaseContext>
-          );
-        })}
-      </BlurTargetContext>
+      <View aria-hidden={isCovered} inert={isCovered} collapsable={false} style={styles.fill}>
+        {children}
+      </View>
+      {overlays.map((overlay) => {
+        const inactivePhase = overlay.isClosing ? 'closing' : 'covered';
+        const phase = overlay === activeOverlay ? 'active' : inactivePhase;
+        return (
+          <OverlayPhaseContext key={overlay.id} value={phase}>
+            {overlay.content}
+          </OverlayPhaseContext>
+        );
+      })}
       <SnackbarHost isAtTop={isCovered} />
     </OverlayContext>
   );

@@ -51,7 +51,7 @@ export function Sheet({
       <View style={[styles.area, { paddingTop: insets.top + SPACING.xxl }]}>
         <Animated.View style={[styles.sheet, slideStyle]}>
           <Surface
-            isFloating
+            isOpaque
             radius={RADIUS.sheet}
             style={[styles.surface, { paddingBottom: RADIUS.sheet + insets.bottom }]}
           >

@@ -1,22 +1,26 @@
 import { BlurView } from 'expo-blur';
-import { useContext, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { SURFACE_TONES, type SurfaceTone } from '@/constants/themes/palette';
-import { BlurTargetContext } from '@/contexts/BlurTargetContext';
 import { useTheme } from '@/contexts/ThemeContext';
 
+import { Backdrop } from './Backdrop';
 import { createThemedStyles } from './createThemedStyles';
 
 interface SurfaceProps extends ViewProps {
   tone?: SurfaceTone;
   radius?: number;
-  /** For bars, sheets and whatever else floats: a translucent tone blurs what lies beneath. */
+  /** For bars and dragged rows: a translucent tone blurs what lies beneath. */
   isFloating?: boolean;
+  /**
+   * For sheets and dialogs: a translucent tone gets a backdrop of its own. Blurring the screen
+   * instead would lose the text contrast over a bright album grid.
+   */
+  isOpaque?: boolean;
 }
 
-/** A bar lies on the backdrop; an overlay has to make the text beneath it illegible. */
-const BLUR_INTENSITIES = { bar: 40, overlay: 90 };
+const BLUR_INTENSITY = 30;
 
 export const useToneStyles = createThemedStyles(({ colors, glass }) => {
   // An inset shadow, unlike a border, leaves the layout the same in every theme.
@@ -30,27 +34,27 @@ export function Surface({
   tone = 'surface',
   radius,
   isFloating = false,
+  isOpaque = false,
   style,
   children,
   ...viewProps
 }: SurfaceProps): ReactElement {
-  const isBlurred = useTheme().glass !== null && isFloating;
-  const blurTarget = useContext(BlurTargetContext);
+  const isLayered = useTheme().glass !== null && (isFloating || isOpaque);
   const toneStyle = useToneStyles()[tone];
-  const shapeStyle = { borderRadius: radius };
+  const shapeStyle = radius !== undefined && { borderRadius: radius };
+  const layerStyle = [styles.layer, shapeStyle];
 
   return (
-    <View {...viewProps} style={[isBlurred ? styles.clipped : toneStyle, shapeStyle, style]}>
-      {isBlurred && (
-        <BlurView
-          tint="dark"
-          intensity={blurTarget ? BLUR_INTENSITIES.overlay : BLUR_INTENSITIES.bar}
-          blurTarget={blurTarget}
-          blurMethod={blurTarget ? 'dimezisBlurViewSdk31Plus' : 'none'}
-          style={[styles.layer, shapeStyle]}
-        >
-          <View style={[styles.layer, toneStyle, shapeStyle]} />
-        </BlurView>
+    <View {...viewProps} style={[!isLayered && toneStyle, shapeStyle, style]}>
+      {isLayered && (
+        <>
+          {isOpaque ? (
+            <Backdrop style={layerStyle} />
+          ) : (
+            <BlurView tint="dark" intensity={BLUR_INTENSITY} style={layerStyle} />
+          )}
+          <View style={[layerStyle, toneStyle]} />
+        </>
       )}
       {children}
     </View>
@@ -58,6 +62,5 @@ export function Surface({
 }
 
 const styles = StyleSheet.create({
-  clipped: { overflow: 'hidden' },
-  layer: { position: 'absolute', inset: 0, zIndex: -1, pointerEvents: 'none' },
+  layer: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
 });

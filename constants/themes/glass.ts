@@ -27,6 +27,6 @@ export const GLASS_PALETTE: Palette = {
     onInverseSurface: '#14120e',
     outline: '#ffffff3d',
     pressed: '#ffffff29',
-    scrim: '#00000080',
+    scrim: '#00000099',
   },
 };
