@@ -12,14 +12,24 @@ export async function loadSettingsStore(
 ): Promise<StoreApi<Settings>> {
   const storedSettings = parseSettings(await getSettingsJson(database.session));
   const store = createStore(() => storedSettings);
+  let isSaving = false;
 
-  store.subscribe((settings) => {
-    database
-      .runTransaction([], (session) => saveSettingsJson(session, JSON.stringify(settings)))
-      .catch((error: unknown) => {
-        errorReporter.logError('saveSettingsJson', error);
-        errorReporter.showNotice('saveFailed');
-      });
-  });
+  /** Changes made during a write, as by a dragged slider, share the next one. */
+  async function saveSettings(settings: Settings): Promise<void> {
+    if (isSaving) return;
+    isSaving = true;
+    try {
+      await database.runTransaction([], (session) =>
+        saveSettingsJson(session, JSON.stringify(settings)),
+      );
+    } catch (error) {
+      errorReporter.logError('saveSettingsJson', error);
+      errorReporter.showNotice('saveFailed');
+    }
+    isSaving = false;
+    if (store.getState() !== settings) await saveSettings(store.getState());
+  }
+
+  store.subscribe(saveSettings);
   return store;
 }
