@@ -3,8 +3,8 @@ import type { AudioPlayer as ExpoAudioPlayer } from 'expo-audio';
 import type { AudioPlayer } from '@/services/audioPlayer';
 import { createExpoAudioPlayer, type PlayerExtension } from '@/services/device/audioPlayer';
 
-import { getRelayUrl } from '../server/protocol';
 import type { WebAudioEqEngine } from './eqEngine';
+import { getRelayUrl } from '../server/protocol';
 
 /** expo-audio has no public access to its element, which Web Audio and `buffered` require. */
 function getAudioElement(player: ExpoAudioPlayer): HTMLAudioElement {

@@ -1,10 +1,10 @@
+import { createJsonRequest, sendRequest } from './serverRequests';
 import {
   FILE_SIZE_FIELD_BYTES,
   getEdgeLengths,
   MAX_FILE_EDGES_PATH_COUNT,
   ROUTES,
 } from '../server/protocol';
-import { createJsonRequest, sendRequest } from './serverRequests';
 
 export interface FileEdges {
   sizeBytes: number;

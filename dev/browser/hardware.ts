@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { ROUTES, type HardwareSettings, type HardwareState } from '../server/protocol';
 import { createJsonRequest, requestJson } from './serverRequests';
+import { ROUTES, type HardwareSettings, type HardwareState } from '../server/protocol';
 
 export interface Hardware {
   store: StoreApi<HardwareState>;

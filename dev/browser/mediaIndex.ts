@@ -5,9 +5,9 @@ import {
   type PermissionStatus,
 } from '@/services/mediaIndex';
 
-import { getPathUrl, ROUTES } from '../server/protocol';
 import { requestJson } from './serverRequests';
 import type { SimulatedDevice } from './simulatedDevice';
+import { getPathUrl, ROUTES } from '../server/protocol';
 
 function getFileUri(path: string): string {
   return location.origin + getPathUrl(ROUTES.file, path);

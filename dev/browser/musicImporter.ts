@@ -2,9 +2,9 @@ import { isAudioFileName } from '@/services/files/fileNames';
 import { INTERNAL_VOLUME_ID } from '@/services/mediaIndex';
 import type { MusicImporter, MusicImportResult } from '@/services/musicImporter';
 
-import { getPathUrl, ROUTES } from '../server/protocol';
 import { pickFiles } from './filePicker';
 import { requestJson } from './serverRequests';
+import { getPathUrl, ROUTES } from '../server/protocol';
 
 async function uploadFile(file: File): Promise<keyof MusicImportResult> {
   const path = `${INTERNAL_VOLUME_ID}/${file.webkitRelativePath || file.name}`;

@@ -1,9 +1,9 @@
 import type { FetchFunction } from '@/services/device/streamProbe';
 import type { NetworkMonitor } from '@/services/networkMonitor';
 
-import { getRelayUrl, UPSTREAM_STATUS_HEADER } from '../server/protocol';
 import type { Hardware } from './hardware';
 import { sendRequest } from './serverRequests';
+import { getRelayUrl, UPSTREAM_STATUS_HEADER } from '../server/protocol';
 
 export function createBrowserNetworkMonitor({ store }: Hardware): NetworkMonitor {
   return {

@@ -2,9 +2,9 @@ import type { TagReader } from '@/services/tagReader';
 import type { ByteSource } from '@/services/tags/byteSource';
 import { createTagReader } from '@/services/tags/createTagReader';
 
-import { getPathUrl, ROUTES, UNREADABLE_FILE_SIZE } from '../server/protocol';
 import { createFileEdgesLoader, type FileEdges } from './fileEdges';
 import { sendRequest } from './serverRequests';
+import { getPathUrl, ROUTES, UNREADABLE_FILE_SIZE } from '../server/protocol';
 
 interface Segment {
   offset: number;

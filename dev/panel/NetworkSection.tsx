@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { ROUTES } from '../server/protocol';
 import type { DeviceProps } from './deviceProps';
 import { Section } from './Section';
 import { SwitchRow } from './SwitchRow';
+import { ROUTES } from '../server/protocol';
 
 export function NetworkSection({ device: { hardware } }: DeviceProps): ReactElement {
   return (

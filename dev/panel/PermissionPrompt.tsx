@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import type { Permission } from '../browser/permissions';
 import { ModalDialog } from './ModalDialog';
+import type { Permission } from '../browser/permissions';
 
 interface PermissionPromptProps {
   permission: Permission;

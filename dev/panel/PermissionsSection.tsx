@@ -3,10 +3,10 @@ import { useStore } from 'zustand';
 
 import type { PermissionStatus } from '@/services/mediaIndex';
 
-import type { Permission } from '../browser/permissions';
 import type { DeviceProps } from './deviceProps';
 import { Section } from './Section';
 import { SelectRow } from './SelectRow';
+import type { Permission } from '../browser/permissions';
 
 const STATUS_LABELS: Record<PermissionStatus, string> = {
   undetermined: 'Not asked yet',

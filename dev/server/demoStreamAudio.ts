@@ -1,3 +1,4 @@
+import type { StreamAudio } from './liveStream';
 import { createFrameEncoder } from '../audio/mp3Encoder';
 import { SAMPLES_PER_FRAME, splitFrames } from '../audio/mp3Frames';
 import { SAMPLE_RATE_HZ } from '../audio/pcm';
@@ -5,7 +6,6 @@ import { encodeSong } from '../demo/encodeSong';
 import { STYLES } from '../demo/styles';
 import { createSynthesizer } from '../demo/synthesizer';
 import { createRandom } from '../node/random';
-import type { StreamAudio } from './liveStream';
 
 const SEED = 2;
 

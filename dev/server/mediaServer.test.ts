@@ -7,8 +7,6 @@ import { dirname, join } from 'node:path';
 
 import { beforeEach, describe, expect, test } from 'vitest';
 
-import { decodeFileEdges } from '../browser/fileEdges';
-import { createJsonRequest } from '../browser/serverRequests';
 import { createExportFrontend } from './frontend';
 import type { LoopbackServer } from './loopbackServer';
 import { startMediaServer } from './mediaServer';
@@ -19,6 +17,8 @@ import {
   UNREADABLE_FILE_SIZE,
   UPSTREAM_STATUS_HEADER,
 } from './protocol';
+import { decodeFileEdges } from '../browser/fileEdges';
+import { createJsonRequest } from '../browser/serverRequests';
 
 let baseDirectory: string;
 let server: LoopbackServer;

@@ -1,11 +1,11 @@
 import { json, Router } from 'express';
 import { z } from 'zod';
 
-import { createNodeMediaIndex, findCoverInDirectory } from '../node/mediaIndex';
 import { encodeFileEdges } from './fileEdges';
 import type { HardwareStore } from './hardware';
 import { resolveLibraryPath, resolveMediaFile } from './libraryPaths';
 import { MAX_FILE_EDGES_PATH_COUNT, ROUTES } from './protocol';
+import { createNodeMediaIndex, findCoverInDirectory } from '../node/mediaIndex';
 
 const pathSchema = z.string();
 const pathsSchema = z.array(pathSchema).max(MAX_FILE_EDGES_PATH_COUNT);

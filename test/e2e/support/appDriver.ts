@@ -3,7 +3,8 @@ import { expect, type Page } from '@playwright/test';
 import { getPermissionStorageKey } from '@/dev/browser/permissions';
 import { ROUTES } from '@/dev/server/protocol';
 
-const SCAN_PROGRESS_PATTERN = /^(Looking for|Scanning|Finding|Reading tags)/;
+const SCAN_PROGRESS_PATTERN = /^(Looking for music|Reading tags)/;
+const LIBRARY_CONTENT_PATTERN = /^(Shuffle|No music found)$/;
 
 /** Starts and restarts the app. */
 export class AppDriver {
@@ -23,7 +24,11 @@ export class AppDriver {
     await this.page.addInitScript((storageKey) => {
       if (location.protocol === 'http:') localStorage[storageKey] ??= 'granted';
     }, getPermissionStorageKey('media'));
-    await this.runScan(() => this.openFresh());
+    await this.runScan(async () => {
+      await this.openFresh();
+      // Until its first query has answered, Folders shows neither rows nor the scan's progress.
+      await this.page.getByText(LIBRARY_CONTENT_PATTERN).waitFor();
+    });
   }
 
   /** Force-quits and reopens: the database, the settings and the permissions remain. */

@@ -1,3 +1,4 @@
+/* eslint-disable no-empty-pattern -- Playwright reads dependencies from the parameter pattern. */
 import { mkdir, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
