@@ -16,13 +16,13 @@ async function loadTestStore() {
   return { databaseFile, errorReporter, loadStore, store: await loadStore() };
 }
 
-test('saves the last of many rapid changes in two writes', async () => {
+test('saves the last of many rapid changes in one write', async () => {
   const { databaseFile, loadStore, store } = await loadTestStore();
 
   for (let seconds = 5; seconds <= 60; seconds++) store.setState({ skipShortSeconds: seconds });
   await flushPromises();
 
-  expect(databaseFile.statements.filter(({ query }) => query.startsWith('insert'))).toHaveLength(2);
+  expect(databaseFile.statements.filter(({ query }) => query.startsWith('insert'))).toHaveLength(1);
   expect((await loadStore()).getState().skipShortSeconds).toBe(60);
 });
 

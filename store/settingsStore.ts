@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ErrorReporter } from '@/core/errors/errorReporter';
+import { createCoalescedTask } from '@/core/playback/coalescedTask';
 import { parseSettings, type Settings } from '@/core/settings/settings';
 import type { Database } from '@/database/database';
 import { getSettingsJson, saveSettingsJson } from '@/database/settings';
@@ -12,23 +13,16 @@ export async function loadSettingsStore(
 ): Promise<StoreApi<Settings>> {
   const storedSettings = parseSettings(await getSettingsJson(database.session));
   const store = createStore(() => storedSettings);
-  let isSaving = false;
-
-  /** Changes made during a write, as by a dragged slider, share the next one. */
-  async function saveSettings(settings: Settings): Promise<void> {
-    if (isSaving) return;
-    isSaving = true;
+  // Changes made during a write, as by a dragged slider, share the next one.
+  const saveSettings = createCoalescedTask(async () => {
     try {
-      await database.runTransaction([], (session) =>
-        saveSettingsJson(session, JSON.stringify(settings)),
-      );
+      const json = JSON.stringify(store.getState());
+      await database.runTransaction([], (session) => saveSettingsJson(session, json));
     } catch (error) {
       errorReporter.logError('saveSettingsJson', error);
       errorReporter.showNotice('saveFailed');
     }
-    isSaving = false;
-    if (store.getState() !== settings) await saveSettings(store.getState());
-  }
+  });
 
   store.subscribe(saveSettings);
   return store;
