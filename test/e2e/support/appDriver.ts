@@ -4,7 +4,7 @@ import { getPermissionStorageKey } from '@/dev/browser/permissions';
 import { ROUTES } from '@/dev/server/protocol';
 
 const SCAN_PROGRESS_PATTERN = /^(Looking for music|Reading tags)/;
-const LIBRARY_CONTENT_PATTERN = /^(Shuffle|No music found)$/;
+const LIBRARY_BUTTON_PATTERN = /^(Shuffle|Rescan)$/;
 
 /** Starts and restarts the app. */
 export class AppDriver {
@@ -27,12 +27,18 @@ export class AppDriver {
     await this.runScan(async () => {
       await this.openFresh();
       // Until its first query has answered, Folders shows neither rows nor the scan's progress.
-      await this.page.getByText(LIBRARY_CONTENT_PATTERN).waitFor();
+      await this.page.getByRole('button', { name: LIBRARY_BUTTON_PATTERN }).waitFor();
     });
   }
 
-  /** Force-quits and reopens: the database, the settings and the permissions remain. */
+  /** Lets the writes in progress finish, then force-quits and reopens the app. */
   async restart() {
+    await this.waitUntilDatabaseIdle();
+    await this.restartImmediately();
+  }
+
+  /** Interrupts whatever the app is doing. The database and the permissions remain. */
+  async restartImmediately() {
     await this.page.reload();
     await this.waitForLaunch();
   }
@@ -41,7 +47,14 @@ export class AppDriver {
   async runScan(startScan: () => Promise<unknown>) {
     const listing = this.page.waitForResponse(`**${ROUTES.audioFiles}`, { timeout: 0 });
     await Promise.all([listing, startScan()]);
+    await this.waitUntilDatabaseIdle();
     await expect(this.page.getByText(SCAN_PROGRESS_PATTERN)).toHaveCount(0);
+    // The lists read the last batch of tags after the progress has gone.
+    await this.waitUntilDatabaseIdle();
+  }
+
+  waitUntilDatabaseIdle() {
+    return this.page.evaluate(() => window.waitUntilDatabaseIdle());
   }
 
   private waitForLaunch() {

@@ -13,6 +13,7 @@ import { AppDriver } from './appDriver';
 import { createFrontend, IS_DEV_SERVER } from './appSource';
 import { AudioOutput } from './audioOutput';
 import { installAudioProbe } from './audioProbe';
+import { installDatabaseProbe } from './databaseProbe';
 import { DevicePanel } from './devicePanel';
 import { ErrorMonitor } from './errorMonitor';
 import { MusicDirectory } from './musicDirectory';
@@ -68,6 +69,7 @@ export const test = baseTest.extend<Fixtures>({
   async context({ context, errorMonitor }, provide) {
     errorMonitor.watchContext(context);
     await context.addInitScript(installAudioProbe);
+    await context.addInitScript(installDatabaseProbe);
     // Leaves Metro's sockets unconnected, so that saving a file does not reload a running test.
     if (IS_DEV_SERVER) await context.routeWebSocket(/./, () => undefined);
     await provide(context);
