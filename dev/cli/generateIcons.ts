@@ -1,8 +1,8 @@
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
 
-import { renderSvg } from '../artwork/renderSvg';
 import { runCommand } from './runCommand';
+import { renderSvg } from '../artwork/renderSvg';
 
 interface IconVariant {
   outputPath: string;

@@ -1,7 +1,7 @@
 import { Directory, File } from 'expo-file-system';
 
-import { findCoverFileName } from '../files/fileNames';
 import type { VolumePaths } from './volumePaths';
+import { findCoverFileName } from '../files/fileNames';
 
 /** From Android 13 on, the listing omits images, which the audio permission does not cover. */
 export async function findCoverUri(

@@ -4,7 +4,6 @@ import { fetch } from 'expo/fetch';
 import { Platform } from 'react-native';
 
 import type { Services } from '../services';
-import { createTagReader } from '../tags/createTagReader';
 import { createAndroidMediaIndex } from './androidMediaIndex';
 import { createAppLifecycle } from './appLifecycle';
 import { createDeviceArtworkCache } from './artworkCache';
@@ -24,6 +23,7 @@ import { createSpeechRecognizer } from './speechRecognizer';
 import { createStreamProbe } from './streamProbe';
 import type { SystemBridge } from './systemBridge';
 import { createVolumePaths } from './volumePaths';
+import { createTagReader } from '../tags/createTagReader';
 
 export function createDeviceServices(): Services {
   const systemBridge = requireNativeModule<SystemBridge>('SystemBridge');

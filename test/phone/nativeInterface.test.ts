@@ -58,7 +58,7 @@ describe.each([
   test('on the name, parameter count and synchrony of each function', () => {
     const nativeSignatures = listMatches(
       source,
-      /(Async)?Function(?:<\w+>)?\("(\w+)"\) \{(.*->)?/g,
+      /(Async)?Function(?:<\w+>)?\("(\w+)"\) (?:Coroutine )?\{(.*->)?/g,
       ([, asyncPrefix, name, parameters]) => formatSignature(name, parameters, asyncPrefix),
     );
     const declaredSignatures = listMatches(
