@@ -1,13 +1,19 @@
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import {
+  AccessibilityInfo,
+  KeyboardAvoidingView,
+  Platform,
+  Pressable,
+  StyleSheet,
+  View,
+} from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import { useOverlayPhase } from '@/contexts/OverlayPhaseContext';
 import { useBackButton } from '@/hooks/useBackButton';
 
 import { createThemedStyles } from './createThemedStyles';
-import { moveFocusInto } from './focus';
 
 interface ModalFrameProps {
   label: string;
@@ -15,6 +21,15 @@ interface ModalFrameProps {
   /** Called for Android's back button, Escape, VoiceOver's escape gesture and the scrim. */
   onDismiss: () => void;
   children: ReactNode;
+}
+
+/** Moves the screen reader's focus, or the browser's unless a field in `view` has taken it. */
+function moveFocusInto(view: View): void {
+  if (Platform.OS !== 'web') {
+    AccessibilityInfo.sendAccessibilityEvent(view, 'focus');
+  } else if (view instanceof HTMLElement && !view.contains(document.activeElement)) {
+    (view as HTMLElement).focus({ preventScroll: true });
+  }
 }
 
 /** What Sheet and Dialog share: the scrim, the focus, the keyboard and the ways to dismiss. */

@@ -1,5 +1,4 @@
 import {
-  useEffect,
   useMemo,
   useRef,
   useState,
@@ -13,8 +12,8 @@ import { DURATIONS_MS } from '@/constants/tokens';
 import { OverlayContext, type OverlayController } from '@/contexts/OverlayContext';
 import { OverlayPhaseContext } from '@/contexts/OverlayPhaseContext';
 
-import { releaseFocus, type RestoreFocus } from './focus';
 import { SnackbarHost } from './SnackbarHost';
+import { useFocusStack } from './useFocusStack';
 
 interface Overlay {
   id: number;
@@ -29,9 +28,9 @@ interface Overlay {
 export function OverlayHost({ children }: PropsWithChildren): ReactElement {
   const [overlays, setOverlays] = useState<readonly Overlay[]>([]);
   const nextId = useRef(0);
-  const restoreFocus = useRef<RestoreFocus>(undefined);
-  const activeOverlay = overlays.findLast(({ isClosing }) => !isClosing);
-  const isCovered = activeOverlay !== undefined;
+  const openOverlays = overlays.filter(({ isClosing }) => !isClosing);
+  const isCovered = openOverlays.length > 0;
+  const releaseFocus = useFocusStack(openOverlays.length);
 
   const controller = useMemo<OverlayController>(
     () => ({
@@ -45,18 +44,12 @@ export function OverlayHost({ children }: PropsWithChildren): ReactElement {
           setTimeout(remove, DURATIONS_MS.exit);
         };
         const overlay = { id, content: renderOverlay(close), isClosing: false };
-        restoreFocus.current ??= releaseFocus();
+        releaseFocus();
         setOverlays((all) => [...all, overlay]);
       },
     }),
-    [],
+    [releaseFocus],
   );
-
-  useEffect(() => {
-    if (isCovered) return;
-    restoreFocus.current?.();
-    restoreFocus.current = undefined;
-  }, [isCovered]);
 
   return (
     <OverlayContext value={controller}>
@@ -65,7 +58,7 @@ export function OverlayHost({ children }: PropsWithChildren): ReactElement {
       </View>
       {overlays.map((overlay) => {
         const inactivePhase = overlay.isClosing ? 'closing' : 'covered';
-        const phase = overlay === activeOverlay ? 'active' : inactivePhase;
+        const phase = overlay === openOverlays.at(-1) ? 'active' : inactivePhase;
         return (
           <OverlayPhaseContext key={overlay.id} value={phase}>
             {overlay.content}

@@ -4,6 +4,7 @@ import {
   View,
   type BrowserKeyEvent,
   type GestureResponderEvent,
+  type NativeTouchEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
@@ -29,8 +30,12 @@ export interface PressableSurfaceProps extends Omit<
   children?: ReactNode;
 }
 
-/** A surface that follows a swipe stays under the pointer, and a browser reports that as a click. */
 const MAX_PRESS_DISTANCE = 24;
+
+/** A surface that follows a swipe stays under the pointer, and a browser reports that as a click. */
+function isSwipe(start: NativeTouchEvent, end: NativeTouchEvent): boolean {
+  return Math.hypot(end.pageX - start.pageX, end.pageY - start.pageY) > MAX_PRESS_DISTANCE;
+}
 
 export function PressableSurface({
   tone,
@@ -45,19 +50,18 @@ export function PressableSurface({
 }: PressableSurfaceProps): ReactElement {
   const styles = useStyles();
   const toneStyles = useToneStyles();
-  const pressOrigin = useRef<{ pageX: number; pageY: number }>(null);
+  const pressOrigin = useRef<NativeTouchEvent>(null);
   const layerStyle = { top: verticalInset, bottom: verticalInset, borderRadius: radius };
 
   const handlePressIn = (event: GestureResponderEvent): void => {
-    pressOrigin.current = event.nativeEvent;
+    // A key press has no position.
+    pressOrigin.current = 'pageX' in event.nativeEvent ? event.nativeEvent : null;
     onPressIn?.(event);
   };
-  const handlePress = ({ nativeEvent }: GestureResponderEvent): void => {
-    const { pageX, pageY } = pressOrigin.current ?? nativeEvent;
-    const isSwipe =
-      Math.hypot(nativeEvent.pageX - pageX, nativeEvent.pageY - pageY) > MAX_PRESS_DISTANCE;
+  const handlePress = (event: GestureResponderEvent): void => {
+    const origin = pressOrigin.current;
     pressOrigin.current = null;
-    if (!isSwipe) onPress?.();
+    if (!origin || !isSwipe(origin, event.nativeEvent)) onPress?.();
   };
   // react-native-web binds the space bar for buttons only, not for switches, radios or tabs.
   const handleKeyDown = (event: BrowserKeyEvent): void => {
