@@ -24,7 +24,7 @@ describe.each(['android', 'ios'])('the %s export', (platform) => {
     expect(readOutput(bundlePath).toString('hex', 0, 8)).toBe(HERMES_BYTECODE_MAGIC);
   });
 
-  test('holds the screens, the device services and the lazily imported tag parsers', () => {
+  test('holds the screens, the device services and the tag parsers', () => {
     expect(sourcePaths).toEqual(
       expect.arrayContaining([
         '/app/screens/NowPlayingScreen.tsx',

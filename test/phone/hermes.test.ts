@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { transformSync } from '@babel/core';
 import { beforeAll, expect, test } from 'vitest';
 
-import { writeAudioFile } from '@/dev/audio/writeAudioFile';
+import { buildSampleFile, SAMPLE_CONTENT, SAMPLE_EXTENSIONS } from '@/test/support/sampleFiles';
 
 import {
   createTemporaryDirectory,
@@ -16,7 +16,6 @@ import { runCoreScenario } from './support/coreScenario';
 
 const BINARY_DIRECTORY = process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
 const HERMES_PATH = `${PROJECT_DIRECTORY}/node_modules/hermes-engine-cli/${BINARY_DIRECTORY}/hermes`;
-const TAGS = { title: 'Été 夜の電車 🎵', album: 'Ёлка' };
 
 const outputDirectory = createTemporaryDirectory();
 let hermesResult;
@@ -41,11 +40,12 @@ async function createScript() {
 }
 
 beforeAll(async () => {
-  const base64ByPath = {};
-  for (const name of ['a.mp3', 'a.wav']) {
-    await writeAudioFile(join(outputDirectory, name), { durationMs: 500, tags: TAGS });
-    base64ByPath[name] = readFileSync(join(outputDirectory, name), 'base64');
-  }
+  const base64ByPath = Object.fromEntries(
+    SAMPLE_EXTENSIONS.map((extension) => [
+      `sample.${extension}`,
+      buildSampleFile(extension).toString('base64'),
+    ]),
+  );
   const scriptPath = join(outputDirectory, 'script.js');
   const prelude = `var base64ByPath = ${JSON.stringify(base64ByPath)};`;
   writeFileSync(scriptPath, `${prelude}\n${await createScript()}`);
@@ -55,9 +55,13 @@ beforeAll(async () => {
   nodeResult = await runCoreScenario(base64ByPath);
 });
 
-test('the tag reader reads every format on Hermes as it does in Node', () => {
-  expect(hermesResult.audioFiles).toEqual(nodeResult.audioFiles);
-  for (const audioFile of hermesResult.audioFiles) expect(audioFile.tags).toMatchObject(TAGS);
+test.each(SAMPLE_EXTENSIONS)('the tag reader reads %s on Hermes as in Node', (extension) => {
+  const index = SAMPLE_EXTENSIONS.indexOf(extension);
+  expect(hermesResult.audioFiles[index]).toEqual(nodeResult.audioFiles[index]);
+  expect(hermesResult.audioFiles[index]).toMatchObject({
+    tags: SAMPLE_CONTENT.tags,
+    artworkSizeBytes: SAMPLE_CONTENT.image.length,
+  });
 });
 
 test('the core computes the same ids, sort keys and parse results on Hermes as in Node', () => {
