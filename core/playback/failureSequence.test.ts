@@ -54,6 +54,7 @@ test('a pass over a long unplayable queue is cut short', async () => {
   await playNames('a'.repeat(5000));
   await advanceTime(60_000);
   expect(loadedNames).toHaveLength(500);
+  expect(errorReporter.loggedErrors).toHaveLength(5);
   expect(errorReporter.notices).toEqual(['noPlayableTracks']);
 });
 
@@ -99,4 +100,15 @@ test('storage removed during playback keeps the position for its return', async 
   playback.togglePlayback();
   await advanceTime(20);
   expect(listOutputs()).toEqual([{ name: 'a', volume: 1, positionMs }]);
+});
+
+test('playback does not go back to a failed entry that has since been removed', async () => {
+  const { playback, playNames, advanceTime, getPlayingPlayer, getEntryId, getCurrentName } =
+    await createTestPlayback('ab');
+  await playNames('ab');
+  getPlayingPlayer().failSource();
+  playback.removeEntries([getEntryId('a')]);
+  getPlayingPlayer().failSource();
+  await advanceTime();
+  expect(getCurrentName()).toBe('b');
 });

@@ -6,6 +6,8 @@ import type { TrackProgress } from './trackPlayer';
 const MAX_FAILURE_COUNT = 500;
 /** While paused, as at launch, nobody is waiting for sound. */
 const MAX_PAUSED_FAILURE_COUNT = 10;
+/** Keeps one sequence from evicting the rest of the error log. */
+const MAX_LOGGED_FAILURE_COUNT = 5;
 
 export interface EntryFailure {
   entryId: QueueEntryId;
@@ -14,9 +16,9 @@ export interface EntryFailure {
 
 /** The entries that have failed since audio last played. The whole sequence gets one notice. */
 export interface FailureSequence {
-  addFailure(failure: EntryFailure): void;
+  addFailure(failure: EntryFailure, error: unknown): void;
   canAttempt(entryId: QueueEntryId): boolean;
-  /** Returns the first failure. `stopped`: no entry was left to attempt. */
+  /** Returns the first failure that is still queued. `stopped`: no entry was left to attempt. */
   endSequence(outcome: 'skipped' | 'stopped'): EntryFailure | null;
 }
 
@@ -28,8 +30,10 @@ export function createFailureSequence({
   let isNoticeDue = false;
 
   return {
-    addFailure(failure) {
+    addFailure(failure, error) {
       failuresByEntry.set(failure.entryId, failure);
+      if (failuresByEntry.size <= MAX_LOGGED_FAILURE_COUNT)
+        errorReporter.logError('loadTrack', error);
       isNoticeDue ||= playbackStore.getState().isPlaying;
     },
     canAttempt(entryId) {
@@ -38,14 +42,17 @@ export function createFailureSequence({
       return failuresByEntry.size < maxCount && !failuresByEntry.has(entryId);
     },
     endSequence(outcome) {
-      const [firstFailure = null] = failuresByEntry.values();
+      const { visibleEntryIds } = playbackStore.getState();
+      const firstFailure = [...failuresByEntry.values()].find(({ entryId }) =>
+        visibleEntryIds.includes(entryId),
+      );
       if (isNoticeDue) {
         const isWholePass = outcome === 'stopped' && failuresByEntry.size > 1;
         errorReporter.showNotice(isWholePass ? 'noPlayableTracks' : 'unplayableFile');
       }
       failuresByEntry.clear();
       isNoticeDue = false;
-      return firstFailure;
+      return firstFailure ?? null;
     },
   };
 }

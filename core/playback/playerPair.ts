@@ -14,7 +14,7 @@ import { computeVolume } from './volume';
  */
 export interface PlayerPair extends Pick<
   TrackPlayer,
-  'getStatus' | 'getProgress' | 'failTrack' | 'setPlaying' | 'seekTo'
+  'getStatus' | 'getProgress' | 'getFailure' | 'failTrack' | 'setPlaying' | 'seekTo'
 > {
   /** null until the preloaded track is ready. */
   getPreloadedDurationMs(): number | null;
@@ -87,6 +87,7 @@ export function createPlayerPair(
     subscribe: statusChanges.subscribe,
     getStatus: () => active.getStatus(),
     getProgress: () => active.getProgress(),
+    getFailure: () => active.getFailure(),
     failTrack: (reason) => active.failTrack(reason),
     getPreloadedDurationMs: () =>
       !isCrossfading && standby.getStatus() === 'ready' ? standby.getProgress().durationMs : null,

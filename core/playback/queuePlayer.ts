@@ -115,7 +115,7 @@ export function createQueuePlayer(
   }
 
   function skipFailedEntry(entryId: QueueEntryId): void {
-    failures.addFailure({ entryId, progress: players.getProgress() });
+    failures.addFailure({ entryId, progress: players.getProgress() }, players.getFailure());
     const nextEntryId =
       findAdjacentEntry(skipDirection, failures.canAttempt) ??
       findAdjacentEntry('forward', failures.canAttempt);

@@ -15,9 +15,11 @@ export interface TrackPlayer {
   getTrackId(): TrackId | null;
   getStatus(): TrackPlayerStatus;
   getProgress(): TrackProgress;
+  /** The cause of the last `failed` status. */
+  getFailure(): Error | null;
   loadTrack(trackId: TrackId, positionMs: number): void;
   unloadTrack(): void;
-  /** Logs `reason`, closes the file and reports `failed`. */
+  /** Closes the file and reports `failed`. */
   failTrack(reason: string): void;
   relinkTrack(relinks: TrackRelinks): void;
   /** Kept across tracks. */
@@ -34,13 +36,14 @@ export function createTrackPlayer(
   dependencies: TrackPlayerDependencies,
   onSettled: () => void,
 ): TrackPlayer {
-  const { createAudioPlayer, database, errorReporter, mediaIndex } = dependencies;
+  const { createAudioPlayer, database, mediaIndex } = dependencies;
   const player = createAudioPlayer();
   let trackId: TrackId | null = null;
   /** The row whose file is open. Its id differs from trackId after a relink. */
   let openTrack: Track | null = null;
   let status: TrackPlayerStatus = 'empty';
   let progress: TrackProgress = { positionMs: 0, durationMs: null };
+  let failure: Error | null = null;
   let isPlaying = false;
   let pendingOperation: Promise<unknown> | null = null;
 
@@ -101,7 +104,7 @@ export function createTrackPlayer(
       return loadTrack(trackId, progress.positionMs);
     }
     const detail = `trackId=${trackId}, path=${openTrack?.path}, ${reason}`;
-    errorReporter.logError('loadTrack', new Error(`loadTrack failed: ${detail}`));
+    failure = new Error(`loadTrack failed: ${detail}`);
     closeFile();
     settleStatus('failed');
   }
@@ -131,6 +134,7 @@ export function createTrackPlayer(
   return {
     getTrackId: () => trackId,
     getStatus: () => status,
+    getFailure: () => failure,
     getProgress,
     loadTrack,
     failTrack,
