@@ -31,8 +31,13 @@ export function createBrowserDatabaseFile(storageId: string): DatabaseFile {
   }
 
   return {
-    openConnection: async () =>
-      openSqlConnection(localStorage.getItem(storageKey) ?? (await allocateDatabaseName())),
+    async openConnection() {
+      const databaseName = localStorage.getItem(storageKey) ?? (await allocateDatabaseName());
+      const connection = await openSqlConnection(databaseName);
+      // Each page is one slow call to the browser's file system, so the largest size is the fastest.
+      await connection.executeScript('PRAGMA page_size = 65536');
+      return connection;
+    },
     archiveFile: async () => localStorage.removeItem(storageKey),
   };
 }

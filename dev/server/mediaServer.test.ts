@@ -79,6 +79,13 @@ describe('files', () => {
     expect(pastEnd.status).toBe(416);
   });
 
+  test("serves an empty file to a player's first range request", async () => {
+    writeFile('music/empty.mp3', '');
+    const response = await fetchFile('internal/empty.mp3', { headers: { Range: 'bytes=0-' } });
+
+    expect([response.status, await response.text()]).toEqual([200, '']);
+  });
+
   test.each([
     '#1?',
     '100%',

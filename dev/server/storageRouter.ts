@@ -1,3 +1,5 @@
+import { statSync } from 'node:fs';
+
 import { json, Router } from 'express';
 import { z } from 'zod';
 
@@ -37,12 +39,13 @@ export function createStorageRouter(hardwareStore: HardwareStore): Router {
     })
     .get(ROUTES.file, (request, response) => {
       const filePath = findMediaFile(pathSchema.parse(request.query.path));
-      if (filePath === null) response.sendStatus(404);
-      else
-        response.sendFile(filePath, {
-          dotfiles: 'allow',
-          headers: { 'Cache-Control': 'no-store' },
-        });
+      if (filePath === null) return void response.sendStatus(404);
+      response.sendFile(filePath, {
+        // An empty file satisfies no range, but a phone opens it without an error.
+        acceptRanges: statSync(filePath).size > 0,
+        dotfiles: 'allow',
+        headers: { 'Cache-Control': 'no-store' },
+      });
     })
     .post(ROUTES.fileEdges, json({ limit: '1mb' }), (request, response) => {
       const records = pathsSchema.parse(request.body).map(findMediaFile).map(encodeFileEdges);
