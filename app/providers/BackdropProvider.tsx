@@ -2,13 +2,11 @@ import { useState, type PropsWithChildren, type ReactElement } from 'react';
 
 import { BackdropContext } from '@/contexts/BackdropContext';
 import { useArtworkUri } from '@/hooks/useArtworkUri';
-import { usePlaybackState } from '@/hooks/useStores';
+import { useNowPlaying } from '@/hooks/useNowPlaying';
 
 export function BackdropProvider({ children }: PropsWithChildren): ReactElement {
-  const trackId = usePlaybackState(({ radio, currentTrackId }) =>
-    radio.status === 'idle' || radio.isFallbackActive ? currentTrackId : null,
-  );
-  const artworkUri = useArtworkUri(trackId);
+  const nowPlaying = useNowPlaying();
+  const artworkUri = useArtworkUri(nowPlaying?.type === 'track' ? nowPlaying.track.id : null);
   // The previous artwork stays while the next loads, so that the gradient does not flash between.
   const [shownUri, setShownUri] = useState<string | null>(null);
   if (artworkUri !== undefined && artworkUri !== shownUri) setShownUri(artworkUri);

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { LeftToRight } from '@/components/ui/LeftToRight';
@@ -22,7 +21,7 @@ export function BandSliders(): ReactElement {
   const { formatNumber } = useFormatters();
   const { settingsStore } = useRuntime();
   const settings = useStore(settingsStore);
-  const sliderHeight = useSafeAreaFrame().height * SLIDER_HEIGHT_RATIO;
+  const sliderHeight = useWindowDimensions().height * SLIDER_HEIGHT_RATIO;
   const gainsDb = getActiveGains(settings);
   const isCompact = settings.eqBandCount === 10;
   const labelProps = {

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 
 import { CROSSFADE_SECONDS_RANGE, SKIP_SHORT_SECONDS_RANGE } from '@/constants/limits';
 import { useAppNavigation } from '@/contexts/AppNavigationContext';
@@ -47,12 +48,15 @@ export function PlaybackSettings(): ReactElement {
           range={SKIP_SHORT_SECONDS_RANGE}
         />
       </SwitchSetting>
-      <SwitchSetting
-        settingKey="isDuckingEnabled"
-        icon="navigation"
-        title={t('settings.ducking')}
-        subtitle={t('settings.duckingDescription')}
-      />
+      {/* iOS ducks for a navigation prompt by itself, and gives an app no say. */}
+      {Platform.OS !== 'ios' && (
+        <SwitchSetting
+          settingKey="isDuckingEnabled"
+          icon="navigation"
+          title={t('settings.ducking')}
+          subtitle={t('settings.duckingDescription')}
+        />
+      )}
       <SettingRow
         icon="tune"
         title={t('settings.equalizer')}

@@ -10,7 +10,7 @@ import { useTheme } from '@/contexts/ThemeContext';
 
 import { createThemedStyles } from './createThemedStyles';
 
-const ARTWORK_BLUR_RADIUS = 64;
+const ARTWORK_BLUR_RADIUS = 80;
 
 /** The opaque ground of a screen, so that no screen beneath shows through it. */
 export function Backdrop({ style, children, ...viewProps }: ViewProps): ReactElement {
@@ -71,6 +71,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   artwork: {
     position: 'absolute',
     inset: -ARTWORK_BLUR_RADIUS,
-    filter: 'contrast(0.75) saturate(4)',
+    filter: 'contrast(0.8) saturate(2.6)',
   },
 }));

@@ -59,7 +59,7 @@ export function Slider({
           step={step}
           disabled={disabled}
           tapToSeek
-          // The native sliders mirror themselves; the web one mirrors its drawing but not its input.
+          // Under dir="rtl" the web slider mirrors its drawing but not its input.
           inverted={isRightToLeft && Platform.OS === 'web'}
           minimumTrackTintColor={colors.primary}
           maximumTrackTintColor={colors.outline}

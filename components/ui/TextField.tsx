@@ -38,7 +38,11 @@ export function TextField({ label, errorMessage, ...inputProps }: TextFieldProps
         {...inputProps}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        style={[styles.input, { outlineColor: colors[color], outlineWidth: isFocused ? 2 : 1 }]}
+        style={[
+          styles.input,
+          isFocused && styles.focused,
+          { borderColor: colors[color], outlineColor: colors[color] },
+        ]}
       />
       {errorMessage ? (
         <Text role="alert" accessibilityLiveRegion="polite" variant="secondary" color="error">
@@ -56,10 +60,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.tile,
-    outlineStyle: 'solid',
-    outlineOffset: -2,
+    borderWidth: 1,
     color: colors.onSurface,
     fontFamily: TYPOGRAPHY.body.fontFamily,
     fontSize: TYPOGRAPHY.body.fontSize,
   },
+  focused: { outlineStyle: 'solid', outlineWidth: 2, outlineOffset: -2 },
 }));
