@@ -11,7 +11,7 @@ export type AlbumAssignment = Pick<TrackRow, 'id' | 'albumId' | 'resolvedAlbumAr
 /** The available tracks of an album group that agree in everything on which their album depends. */
 export interface AlbumGroupMember extends Pick<
   TrackRow,
-  'albumArtist' | 'firstArtist' | 'isCompilation' | 'resolvedAlbumArtist'
+  'albumArtist' | 'firstArtist' | 'firstArtistId' | 'isCompilation' | 'resolvedAlbumArtist'
 > {
   albumGroupId: number;
   albumId: number;
@@ -23,12 +23,13 @@ export function listAlbumGroupMembers(
   session: Session,
   albumGroupIds: readonly number[],
 ): Promise<AlbumGroupMember[]> {
-  const { albumArtist, firstArtist, isCompilation, resolvedAlbumArtist } = tracks;
+  const { albumArtist, firstArtist, firstArtistId, isCompilation, resolvedAlbumArtist } = tracks;
   const groupFields = {
     albumGroupId: sql<number>`${tracks.albumGroupId}`,
     albumId: sql<number>`${tracks.albumId}`,
     albumArtist,
     firstArtist,
+    firstArtistId,
     isCompilation,
     resolvedAlbumArtist,
   };

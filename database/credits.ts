@@ -55,13 +55,18 @@ export function listAlbumArtistIds(
   );
 }
 
-export async function replaceGuestCredits(
+export function insertGuestCredits(
   session: Session,
-  trackIds: readonly TrackId[],
   credits: readonly GuestCredit[],
 ): Promise<void> {
+  return insertRows(session, guestCredits, credits);
+}
+
+export async function deleteGuestCredits(
+  session: Session,
+  trackIds: readonly TrackId[],
+): Promise<void> {
   await session.delete(guestCredits).where(isInList(guestCredits.trackId, trackIds));
-  await insertRows(session, guestCredits, credits);
 }
 
 export async function replaceAlbumCredits(

@@ -42,7 +42,7 @@ export function jsonArray<Value>(query: ColumnQuery<Value>): SQL<Value[]> {
 }
 
 async function getJsonValue<Value>(session: Session, query: SQL): Promise<Value> {
-  const [json] = await session.get<[string]>(query);
+  const [json] = await session.get<[string]>(sql`select (${query})`);
   return JSON.parse(json) as Value;
 }
 

@@ -1,7 +1,7 @@
 import { and, eq, isNull, or, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
-import { replaceGuestCredits } from './credits';
+import { deleteGuestCredits } from './credits';
 import type { Session } from './database';
 import { isInList, jsonEach, jsonObject, listObjects } from './jsonQueries';
 import { tracks, type TrackRow } from './schema/tracks';
@@ -96,6 +96,6 @@ export async function mergeTracks(
     .where(eq(tracks.id, sql`merged.target_id`));
 
   const sourceIds = moves.map(([sourceId]) => sourceId);
-  await replaceGuestCredits(session, sourceIds, []);
+  await deleteGuestCredits(session, sourceIds);
   await session.delete(tracks).where(isInList(tracks.id, sourceIds));
 }

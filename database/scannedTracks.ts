@@ -1,6 +1,6 @@
 import { and, ne } from 'drizzle-orm';
 
-import { replaceGuestCredits } from './credits';
+import { deleteGuestCredits, insertGuestCredits } from './credits';
 import type { Session } from './database';
 import { insertRows, isInList, jsonObject, listObjects, updateRows } from './jsonQueries';
 import type { GuestCredit } from './schema/guestCredits';
@@ -39,36 +39,26 @@ export type ReadTrack = TrackDescription &
 /** What a scan compares to decide whether a file has to be read again. */
 export type FileVersion = Pick<TrackRow, 'id' | 'modifiedAtMs' | 'sizeBytes' | 'hasNumberPrefix'>;
 
-function saveGuestCredits(
-  session: Session,
-  rows: readonly (NewTrack | ReadTrack)[],
-): Promise<void> {
-  const credits = rows.flatMap(({ id, guestCredits }) =>
+function listGuestCredits(rows: readonly (NewTrack | ReadTrack)[]): GuestCredit[] {
+  return rows.flatMap(({ id, guestCredits }) =>
     guestCredits.map((credit, position) => ({ ...credit, trackId: id, position })),
-  );
-  return replaceGuestCredits(
-    session,
-    rows.map(({ id }) => id),
-    credits,
   );
 }
 
 export async function insertTracks(session: Session, rows: readonly NewTrack[]): Promise<void> {
   await insertRows(session, tracks, rows);
-  await saveGuestCredits(session, rows);
+  await insertGuestCredits(session, listGuestCredits(rows));
 }
 
 export async function updateReadTracks(
   session: Session,
   rows: readonly ReadTrack[],
 ): Promise<void> {
+  const trackIds = rows.map(({ id }) => id);
   await updateRows(session, tracks, rows);
-  await saveGuestCredits(session, rows);
-  await setFileStatus(
-    session,
-    rows.map(({ id }) => id),
-    'present',
-  );
+  await setFileStatus(session, trackIds, 'present');
+  await deleteGuestCredits(session, trackIds);
+  await insertGuestCredits(session, listGuestCredits(rows));
 }
 
 /** The tracks keep their description until their tags have been read again. */
@@ -118,17 +108,6 @@ export function listStoredFiles(
       .select(jsonObject({ id, modifiedAtMs, sizeBytes, hasNumberPrefix, fileStatus }))
       .from(tracks)
       .where(isInList(id, trackIds)),
-  );
-}
-
-/** Lists the directories' own tracks whose files the last scan listed. */
-export function listIndexedTrackIds(
-  session: Session,
-  directoryIds: readonly number[],
-): Promise<TrackId[]> {
-  return listTrackIdsWhere(
-    session,
-    and(isInList(tracks.directoryId, directoryIds), ne(tracks.fileStatus, 'missing')),
   );
 }
 

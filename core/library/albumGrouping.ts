@@ -42,9 +42,9 @@ function countTracksByArtist(
   field: 'albumArtist' | 'firstArtist',
 ): Map<number, NameCount> {
   const counts = new Map<number, NameCount>();
-  for (const { [field]: name, trackIds } of members) {
+  for (const { [field]: name, firstArtistId, trackIds } of members) {
     if (name === null) continue;
-    const artistId = getArtistId(name);
+    const artistId = field === 'firstArtist' ? firstArtistId : getArtistId(name);
     const count = counts.get(artistId) ?? { name, trackCount: 0 };
     counts.set(artistId, {
       name: name < count.name ? name : count.name,
@@ -55,9 +55,13 @@ function countTracksByArtist(
 }
 
 function findCommonest(counts: ReadonlyMap<number, NameCount>): NameCount | undefined {
-  return [...counts.values()].sort(
-    (first, second) => second.trackCount - first.trackCount || (first.name < second.name ? -1 : 1),
-  )[0];
+  let commonest: NameCount | undefined;
+  for (const count of counts.values()) {
+    commonest ??= count;
+    const difference = count.trackCount - commonest.trackCount;
+    if (difference > 0 || (difference === 0 && count.name < commonest.name)) commonest = count;
+  }
+  return commonest;
 }
 
 /** Returns the first artist of more than half of the tracks, unless one has the compilation flag. */
@@ -78,6 +82,6 @@ export function createAlbumArtistResolver(
   const taggedArtists = countTracksByArtist(members, 'albumArtist');
   const defaultArtist = findCommonest(taggedArtists)?.name ?? findMajorityArtist(members);
 
-  return ({ albumArtist, firstArtist }) =>
-    albumArtist ?? taggedArtists.get(getArtistId(firstArtist))?.name ?? defaultArtist;
+  return ({ albumArtist, firstArtistId }) =>
+    albumArtist ?? taggedArtists.get(firstArtistId)?.name ?? defaultArtist;
 }

@@ -1,6 +1,6 @@
 import { getArtistId } from './ids';
 
-export interface Credit {
+interface Credit {
   artistId: number;
   name: string;
 }

@@ -2,7 +2,7 @@ import type { AudioFormat } from '@/database/track';
 
 import { splitFileName } from './paths';
 
-export interface ParsedFileName {
+interface ParsedFileName {
   title: string;
   artist: string | null;
   trackNumber: number | null;

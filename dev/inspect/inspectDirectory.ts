@@ -36,7 +36,7 @@ interface SearchReport {
 }
 
 /** Every array is in the order that its screen shows by default. */
-export interface InspectReport {
+interface InspectReport {
   tracks: TrackReport[];
   directories: (DirectoryCount & { trackPaths: string[] })[];
   albums: { title: string; artist: string | null; trackPaths: string[] }[];

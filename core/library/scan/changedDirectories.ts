@@ -36,8 +36,11 @@ export async function findChangedDirectories(
   const directoriesByPath = new Map<string, IndexedDirectory>();
 
   function ensureDirectory(path: string): IndexedDirectory {
-    const directory = directoriesByPath.get(path) ?? { path, files: [], fingerprint: 0 };
-    if (directory.files.length === 0) directoriesByPath.set(path, directory);
+    let directory = directoriesByPath.get(path);
+    if (directory === undefined) {
+      directory = { path, files: [], fingerprint: 0 };
+      directoriesByPath.set(path, directory);
+    }
     return directory;
   }
 

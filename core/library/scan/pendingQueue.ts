@@ -9,7 +9,7 @@ import type { TrackId } from '@/database/track';
 import { CHUNK_SIZE } from './timeSlicer';
 
 /** One pass over the tracks whose tags are pending. It holds one page of them at a time. */
-export interface PendingQueue {
+interface PendingQueue {
   /** Returns each track once, and an empty array after the last. */
   takeTracks(maxCount: number): Promise<PendingTrack[]>;
   /** Puts the tracks first. Returns how many of them are still pending in the database. */

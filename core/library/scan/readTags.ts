@@ -9,7 +9,7 @@ import { hasElapsed } from './timeSlicer';
 /** What the rest of the app asks of a running scan. */
 export interface ScanRequests {
   isScanRequested: boolean;
-  /** The tracks that came on screen since phase two last looked. */
+  /** The tracks that came on screen and that phase two has yet to move to the front. */
   priorityTrackIds: TrackId[];
 }
 

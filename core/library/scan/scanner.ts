@@ -11,10 +11,7 @@ import { syncFiles } from './syncFiles';
 /** About two screens of rows and what a list renders beyond them. */
 const MAX_PRIORITY_TRACK_COUNT = 200;
 
-export interface Scanner extends Pick<
-  Library,
-  'scanLibrary' | 'prioritizeTracks' | 'subscribeToRelinks'
-> {
+interface Scanner extends Pick<Library, 'scanLibrary' | 'prioritizeTracks' | 'subscribeToRelinks'> {
   isScanning(): boolean;
 }
 

@@ -1,8 +1,8 @@
+import type { DataTopic } from '@/database/database';
 import { getLastScan, recordIncompleteScan } from '@/database/lastScan';
 import {
-  insertTracks,
-  listIndexedTrackIds,
   listStoredFiles,
+  listStoredTrackIds,
   setFileStatus,
   updateChangedFiles,
 } from '@/database/scannedTracks';
@@ -16,57 +16,51 @@ import { saveDirectories } from './saveDirectories';
 import type { ScanContext } from './scanContext';
 import { runTrackTransaction, type TrackTransaction } from './trackTransaction';
 
-function getIds(files: readonly IndexedFile[]): TrackId[] {
-  return files.map(({ id }) => id);
-}
-
-/** discoveredAtMs is null on the first scan, which dates each track by its modification time. */
-async function saveFiles(
+/** Marks each stored track as changed, missing or returned, according to its indexed file. */
+async function syncStoredTracks(
   { session, changeTracks }: TrackTransaction,
-  files: readonly IndexedFile[],
-  discoveredAtMs: number | null,
+  trackIds: readonly TrackId[],
+  filesById: ReadonlyMap<TrackId, IndexedFile>,
 ): Promise<void> {
-  const storedFiles = await listStoredFiles(session, getIds(files));
-  const storedFilesById = new Map(storedFiles.map((file) => [file.id, file]));
+  const changedFiles: IndexedFile[] = [];
+  const missingIds: TrackId[] = [];
+  const returnedIds: TrackId[] = [];
 
-  const newFiles = files.filter(({ id }) => !storedFilesById.has(id));
-  const newTracks = newFiles.map((file) =>
-    createNewTrack(file, discoveredAtMs ?? file.modifiedAtMs),
-  );
-  await changeTracks(getIds(newFiles), () => insertTracks(session, newTracks));
+  for (const storedFile of await listStoredFiles(session, trackIds)) {
+    const file = filesById.get(storedFile.id);
+    const wasMissing = storedFile.fileStatus === 'missing';
+    if (file === undefined) {
+      if (!wasMissing) missingIds.push(storedFile.id);
+    } else {
+      if (wasMissing) returnedIds.push(storedFile.id);
+      if (hasFileChanged(file, storedFile)) changedFiles.push(file);
+    }
+  }
 
-  const changedFiles = files.filter((file) => {
-    const storedFile = storedFilesById.get(file.id);
-    return storedFile !== undefined && hasFileChanged(file, storedFile);
-  });
-  await changeTracks(getIds(changedFiles), () => updateChangedFiles(session, changedFiles));
-
-  const returnedIds = storedFiles
-    .filter((file) => file.fileStatus === 'missing')
-    .map(({ id }) => id);
+  const changedIds = changedFiles.map(({ id }) => id);
+  await changeTracks(changedIds, () => updateChangedFiles(session, changedFiles));
+  await changeTracks(missingIds, () => setFileStatus(session, missingIds, 'missing'));
   await changeTracks(returnedIds, () => setFileStatus(session, returnedIds, 'present'));
 }
 
+/** discoveredAtMs is null on the first scan, which dates each track by its modification time. */
 async function syncDirectories(
   transaction: TrackTransaction,
   directories: readonly IndexedDirectory[],
   discoveredAtMs: number | null,
 ): Promise<void> {
-  const { session, slicer, changeTracks } = transaction;
-  const filesById = await indexFilesById(slicer, directories);
-  const formerIds = await listIndexedTrackIds(
-    session,
-    directories.map(({ path }) => getDirectoryId(path)),
-  );
+  const { session, slicer, addTracks } = transaction;
+  const directoryIds = directories.map(({ path }) => getDirectoryId(path));
+  const unsyncedFiles = await indexFilesById(slicer, directories);
 
   await saveDirectories(session, directories);
-  await slicer.forEachChunk([...filesById.values()], (files) =>
-    saveFiles(transaction, files, discoveredAtMs),
-  );
-  await slicer.forEachChunk(formerIds, (trackIds) => {
-    const missingIds = trackIds.filter((trackId) => !filesById.has(trackId));
-    return changeTracks(missingIds, () => setFileStatus(session, missingIds, 'missing'));
+  await slicer.forEachChunk(await listStoredTrackIds(session, directoryIds), async (trackIds) => {
+    await syncStoredTracks(transaction, trackIds, unsyncedFiles);
+    trackIds.forEach((trackId) => unsyncedFiles.delete(trackId));
   });
+  await slicer.forEachChunk([...unsyncedFiles.values()], (newFiles) =>
+    addTracks(newFiles.map((file) => createNewTrack(file, discoveredAtMs ?? file.modifiedAtMs))),
+  );
 }
 
 /**
@@ -79,20 +73,17 @@ export async function syncFiles(
   const files = await context.mediaIndex.listAudioFiles();
   const scannedAtMs = context.scheduler.getTimeMs();
   const changedDirectories = await findChangedDirectories(context, files);
+  const topics: DataTopic[] = changedDirectories.length > 0 ? ['library'] : [];
 
-  await runTrackTransaction(
-    context,
-    changedDirectories.length > 0 ? ['library'] : [],
-    async (transaction) => {
-      const { session, slicer } = transaction;
-      const discoveredAtMs = (await getLastScan(session)) === null ? null : scannedAtMs;
-      // An exclusion can have been committed since the directories were compared.
-      const directories = await omitExcludedDirectories(session, changedDirectories);
-      await slicer.forEachChunk(directories, (chunk) =>
-        syncDirectories(transaction, chunk, discoveredAtMs),
-      );
-      await recordIncompleteScan(session, scannedAtMs);
-    },
-  );
+  await runTrackTransaction(context, topics, async (transaction) => {
+    const { session, slicer } = transaction;
+    const discoveredAtMs = (await getLastScan(session)) === null ? null : scannedAtMs;
+    // An exclusion can have been committed since the directories were compared.
+    const directories = await omitExcludedDirectories(session, changedDirectories);
+    await slicer.forEachChunk(directories, (chunk) =>
+      syncDirectories(transaction, chunk, discoveredAtMs),
+    );
+    await recordIncompleteScan(session, scannedAtMs);
+  });
   return scannedAtMs;
 }

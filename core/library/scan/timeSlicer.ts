@@ -2,7 +2,7 @@ import type { Scheduler } from '@/services/scheduler';
 
 const SLICE_DURATION_MS = 12;
 
-/** The items handled between two looks at the clock, and so also the rows of one statement. */
+/** The items handled between two time checks, and so also the rows of one statement. */
 export const CHUNK_SIZE = 250;
 
 /** Divides long work into tasks, between which the interface renders and handles input. */

@@ -1,5 +1,6 @@
 import { AGGREGATE_KINDS, listAggregateIds } from '@/database/aggregateIds';
 import type { DataTopic, Session } from '@/database/database';
+import { insertTracks, type NewTrack } from '@/database/scannedTracks';
 import type { TrackId } from '@/database/track';
 
 import { refreshAggregates, type StaleIds } from './refreshAggregates';
@@ -9,7 +10,8 @@ import type { TimeSlicer } from './timeSlicer';
 export interface TrackTransaction {
   session: Session;
   slicer: TimeSlicer;
-  /** Runs `write`, which inserts, updates or deletes the tracks. Does nothing without any. */
+  addTracks(newTracks: readonly NewTrack[]): Promise<void>;
+  /** Runs `write`, which updates or deletes the tracks. Does nothing without any. */
   changeTracks(trackIds: readonly TrackId[], write: () => Promise<void>): Promise<void>;
 }
 
@@ -38,6 +40,10 @@ export function runTrackTransaction(
     await operation({
       session,
       slicer,
+      async addTracks(newTracks) {
+        await insertTracks(session, newTracks);
+        await markAggregatesStale(newTracks.map(({ id }) => id));
+      },
       async changeTracks(trackIds, write) {
         if (trackIds.length === 0) return;
         await markAggregatesStale(trackIds);
