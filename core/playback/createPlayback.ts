@@ -1,11 +1,11 @@
-import { startMediaSessionSync } from './mediaSessionSync';
+import { startMediaSessionSync } from './mediaSession/mediaSessionSync';
+import { startPersistence } from './persistence/startPersistence';
 import type { Playback } from './playback';
 import { createPlaybackController } from './playbackController';
 import type { PlaybackDependencies } from './playbackDependencies';
 import { getSourceStation } from './playbackSource';
 import { createPlayTracksCommand } from './playTracks';
-import { createQueueEditor } from './queueEditor';
-import { startPersistence } from './startPersistence';
+import { createQueueEditor } from './queue/queueEditor';
 
 /** Restores the saved state in the background. Commands are accepted at once. */
 export function createPlayback(dependencies: PlaybackDependencies): Playback {

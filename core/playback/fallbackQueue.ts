@@ -1,9 +1,12 @@
 import { listTrackIds } from '@/core/library/listTrackIds';
 
 import type { PlaybackDependencies } from './playbackDependencies';
-import { resolvePlayRequest } from './playRequest';
-import type { QueueModel } from './queueModel';
-import type { QueuePlayer } from './queuePlayer';
+import type { QueuePlayer } from './players/queuePlayer';
+import { resolvePlayRequest } from './queue/playRequest';
+import { hasEditedEntries } from './queue/queue';
+import { insertQueueTracks } from './queue/queueEdits';
+import type { QueueModel } from './queue/queueModel';
+import { shuffleValues } from './queue/shuffle';
 
 type Dependencies = PlaybackDependencies<
   'database' | 'playbackStore' | 'scanStore' | 'scheduler' | 'settingsStore'
@@ -27,8 +30,15 @@ export async function prepareFallbackQueue(
   // During the query, the listener may have queued other music or stopped the radio.
   if (hasQueue() || playbackStore.getState().radio.status !== 'stalled') return hasQueue();
 
-  const { shortTrackIds } = model.getState();
+  const { queue, shortTrackIds } = model.getState();
   const snapshot = resolvePlayRequest({ trackIds, origin, isShuffled: true }, shortTrackIds);
-  if (snapshot !== null) queuePlayer.loadSnapshot(snapshot);
+  if (snapshot === null) return false;
+  if (hasEditedEntries(queue)) {
+    // Every entry is hidden, and a replacement that the listener did not ask for has no undo.
+    const shuffledTrackIds = shuffleValues(snapshot.queue.trackIdsByEntry);
+    queuePlayer.updateQueue({ queue: insertQueueTracks(queue, shuffledTrackIds, null) });
+  } else {
+    queuePlayer.loadSnapshot(snapshot);
+  }
   return hasQueue();
 }

@@ -1,8 +1,8 @@
 import type { Playback, PlayRequest, UndoEdit } from './playback';
 import type { PlaybackController } from './playbackController';
 import type { PlaybackDependencies } from './playbackDependencies';
-import { resolvePlayRequest } from './playRequest';
-import { relinkQueue, type QueueSnapshot } from './queue';
+import { resolvePlayRequest } from './queue/playRequest';
+import { hasEditedEntries, relinkQueue, type QueueSnapshot } from './queue/queue';
 
 type Dependencies = PlaybackDependencies<'errorReporter' | 'playbackStore' | 'subscribeToRelinks'>;
 
@@ -31,9 +31,7 @@ export function createPlayTracksCommand(
     transport.requestPlay();
 
     const replacedSnapshot = await previousSnapshot;
-    if (!replacedSnapshot?.queue.isEdited || replacedSnapshot.queue.originalEntryIds.length === 0) {
-      return null;
-    }
+    if (replacedSnapshot === null || !hasEditedEntries(replacedSnapshot.queue)) return null;
     undoSnapshot = replacedSnapshot;
     return () => {
       if (undoSnapshot === null) return;

@@ -1,13 +1,13 @@
 import { createRadioDriver, type RadioDriver } from '@/core/radio/radioDriver';
 
-import { createCommandBuffer, type CommandBuffer } from './commandBuffer';
-import { startDucking } from './ducking';
 import { prepareFallbackQueue } from './fallbackQueue';
+import { startDucking } from './focus/ducking';
+import { createTransport, type Transport } from './focus/transport';
+import { createCommandBuffer, type CommandBuffer } from './persistence/commandBuffer';
 import type { PlaybackDependencies } from './playbackDependencies';
 import { getSourceStation } from './playbackSource';
-import { createQueueModel, type QueueModel } from './queueModel';
-import { createQueuePlayer, type QueuePlayer } from './queuePlayer';
-import { createTransport, type Transport } from './transport';
+import { createQueuePlayer, type QueuePlayer } from './players/queuePlayer';
+import { createQueueModel, type QueueModel } from './queue/queueModel';
 
 /** The two sources of sound, and the transport that lets at most one of them play. */
 export interface PlaybackController {

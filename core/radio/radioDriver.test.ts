@@ -1,7 +1,12 @@
 import { describe, expect, test } from 'vitest';
 
 import { deleteStation, getStation, upsertStation } from '@/database/radioStations';
-import { createTestPlayback, STREAM_BURST_MS, TEST_STATION } from '@/test/support/testPlayback';
+import {
+  createTestPlayback,
+  getDirectoryPath,
+  STREAM_BURST_MS,
+  TEST_STATION,
+} from '@/test/support/testPlayback';
 
 async function playStation(names = 'ab', { queuedNames = names, ...options } = {}) {
   const fixture = await createTestPlayback(names, options);
@@ -204,6 +209,20 @@ describe('fallback', () => {
     expect(getQueueNames()).toMatch(/^(ab|ba)$/);
     await advanceTime(130_000);
     expect(listOutputs()).toMatchObject([{ name: getQueueNames()[0] }]);
+  });
+
+  test('keeps an edited queue whose tracks are all hidden', async () => {
+    const fixture = await playStation('ab', { queuedNames: '' });
+    fixture.playback.appendTracks(fixture.toTrackIds('aa'));
+    await fixture.library.setDirectoryExcluded(getDirectoryPath('a'), true);
+    await fixture.advanceTime();
+    fixture.networkMonitor.setConnected(false);
+    await fixture.advanceTime();
+    expect(fixture.getVolumes()).toEqual({ b: 1 });
+
+    await fixture.library.setDirectoryExcluded(getDirectoryPath('a'), false);
+    await fixture.rescanLibrary();
+    expect(fixture.getQueueNames()).toBe('aab');
   });
 
   test('retries every 10 s, also after an HTTP error', async () => {

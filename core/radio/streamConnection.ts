@@ -1,5 +1,5 @@
 import type { PlaybackDependencies } from '@/core/playback/playbackDependencies';
-import { createTimer } from '@/core/playback/timer';
+import { createTimer } from '@/core/playback/scheduling/timer';
 import type { AudioPlayer } from '@/services/audioPlayer';
 
 import type { ConnectionEvent } from './radioMachine';

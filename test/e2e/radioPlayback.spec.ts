@@ -13,6 +13,7 @@ const LOCAL_PATH = 'Music/Rock/01 First.mp3';
 const RECONNECT_TIMEOUT_MS = 40_000;
 
 const test = baseTest.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern.
   async stream({}, provide) {
     const stream = await startFakeStream();
     await provide(stream);

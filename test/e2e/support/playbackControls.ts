@@ -19,7 +19,7 @@ export async function playDirectoryTrack(page: Page, directoryName: string, titl
 export async function runInSettings(page: Page, editSettings: () => Promise<unknown>) {
   await page.getByRole('button', { name: 'Settings', exact: true }).click();
   await editSettings();
-  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
 }
 
 export function toggleSetting(page: Page, name: string) {

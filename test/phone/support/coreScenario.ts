@@ -3,7 +3,7 @@ import { getTrackId } from '@/core/library/ids';
 import { createSortKey, normalizeText } from '@/core/library/normalizeText';
 import { parseCredits } from '@/core/library/parseCredits';
 import { parseFileName } from '@/core/library/parseFileName';
-import { createQueue, getPlayOrder, setQueueShuffled } from '@/core/playback/queue';
+import { createQueue, getPlayOrder, setQueueShuffled } from '@/core/playback/queue/queue';
 import { parseM3u } from '@/core/playlists/parseM3u';
 import { findFirstStreamUrl } from '@/core/radio/streamPlaylist';
 import { parseSettings } from '@/core/settings/settings';

@@ -1,6 +1,6 @@
 import type { TrackId } from '@/database/track';
 
-import type { QueueEntryId } from './playbackState';
+import type { QueueEntryId } from '../playbackState';
 import { getPlayOrder, type Queue } from './queue';
 
 type EntryOrder = readonly QueueEntryId[];
@@ -58,24 +58,25 @@ function restoreOrder(
   entryIds: ReadonlySet<QueueEntryId>,
 ): EntryOrder {
   const presentEntryIds = new Set(order);
-  const restoredByPredecessor = new Map<QueueEntryId | null, QueueEntryId[]>();
+  const restoredSuccessorIds = new Map<QueueEntryId | null, QueueEntryId>();
   let predecessorId: QueueEntryId | null = null;
-
   for (const entryId of previousOrder) {
-    if (presentEntryIds.has(entryId)) {
-      predecessorId = entryId;
-    } else if (entryIds.has(entryId)) {
-      const restoredEntryIds = restoredByPredecessor.get(predecessorId) ?? [];
-      restoredEntryIds.push(entryId);
-      restoredByPredecessor.set(predecessorId, restoredEntryIds);
+    if (!presentEntryIds.has(entryId)) {
+      if (!entryIds.has(entryId)) continue;
+      restoredSuccessorIds.set(predecessorId, entryId);
+    }
+    predecessorId = entryId;
+  }
+
+  const restoredOrder: QueueEntryId[] = [];
+  function appendChain(firstEntryId: QueueEntryId | undefined): void {
+    for (let id = firstEntryId; id !== undefined; id = restoredSuccessorIds.get(id)) {
+      restoredOrder.push(id);
     }
   }
-  return (restoredByPredecessor.get(null) ?? []).concat(
-    order.flatMap((entryId) => {
-      const restoredEntryIds = restoredByPredecessor.get(entryId);
-      return restoredEntryIds ? [entryId].concat(restoredEntryIds) : entryId;
-    }),
-  );
+  appendChain(restoredSuccessorIds.get(null));
+  order.forEach(appendChain);
+  return restoredOrder;
 }
 
 /** Undoes the removal of entryIds from previousQueue, and keeps every edit made since. */

@@ -1,6 +1,6 @@
 import type { TrackId } from '@/database/track';
 
-import type { PlayRequest } from './playback';
+import type { PlayRequest } from '../playback';
 import {
   createQueue,
   getPlayOrder,

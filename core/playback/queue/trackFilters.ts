@@ -1,8 +1,8 @@
 import type { TrackId } from '@/database/track';
 import { listShortTrackIds, listUnavailableTrackIds } from '@/database/tracks';
 
-import { createCoalescedTask } from './coalescedTask';
-import type { PlaybackDependencies } from './playbackDependencies';
+import { createCoalescedTask } from '../coalescedTask';
+import type { PlaybackDependencies } from '../playbackDependencies';
 
 /** Held in memory, so that finding the next entry never waits for the database. */
 export interface TrackFilters {

@@ -2,9 +2,9 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import type { MediaSessionState } from '@/services/mediaSession';
 
-import type { PlaybackDependencies } from './playbackDependencies';
-import { getSourceStation } from './playbackSource';
-import type { PlaybackState } from './playbackState';
+import type { PlaybackDependencies } from '../playbackDependencies';
+import { getSourceStation } from '../playbackSource';
+import type { PlaybackState } from '../playbackState';
 import {
   watchTrackMetadata,
   type TrackMetadata,

@@ -2,7 +2,7 @@ import type { Track } from '@/database/track';
 import { setTrackDuration } from '@/database/tracks';
 import type { AudioPlayer } from '@/services/audioPlayer';
 
-import type { PlaybackDependencies } from './playbackDependencies';
+import type { PlaybackDependencies } from '../playbackDependencies';
 
 /** Stores the duration that `player` found for a track in which the scan found none. */
 export function saveMissingDuration(

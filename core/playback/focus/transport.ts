@@ -1,4 +1,4 @@
-import type { PlaybackDependencies } from './playbackDependencies';
+import type { PlaybackDependencies } from '../playbackDependencies';
 
 /** `interrupted`: paused by a transient focus loss, until the focus returns. */
 export type TransportStatus = 'paused' | 'requestingFocus' | 'playing' | 'interrupted';

@@ -2,7 +2,7 @@ import type { Track } from '@/database/track';
 import { getTracks } from '@/database/tracks';
 import type { MediaSessionState } from '@/services/mediaSession';
 
-import type { PlaybackDependencies } from './playbackDependencies';
+import type { PlaybackDependencies } from '../playbackDependencies';
 
 export type TrackMetadata = Pick<MediaSessionState, 'title' | 'artist' | 'album' | 'artworkUri'>;
 

@@ -1,7 +1,7 @@
-import type { Playback, UndoEdit } from './playback';
-import type { PlaybackController } from './playbackController';
-import type { PlaybackDependencies } from './playbackDependencies';
-import type { QueueEntryId } from './playbackState';
+import type { Playback, UndoEdit } from '../playback';
+import type { PlaybackController } from '../playbackController';
+import type { PlaybackDependencies } from '../playbackDependencies';
+import type { QueueEntryId } from '../playbackState';
 import { setQueueShuffled, type Queue } from './queue';
 import { insertQueueTracks, moveQueueEntry, restoreQueueEntries } from './queueEdits';
 import type { QueueModelState } from './queueModel';

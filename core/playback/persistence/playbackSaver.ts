@@ -2,12 +2,12 @@ import type { Session } from '@/database/database';
 import { saveCursor } from '@/database/savedCursor';
 import { saveQueue } from '@/database/savedQueue';
 
-import { createCoalescedTask } from './coalescedTask';
-import type { PlaybackDependencies } from './playbackDependencies';
-import { getSourceStation } from './playbackSource';
-import type { PlaybackState } from './playbackState';
-import { getEntryTrackId, type Queue, type QueueSnapshot } from './queue';
-import { createTimer } from './timer';
+import { createCoalescedTask } from '../coalescedTask';
+import type { PlaybackDependencies } from '../playbackDependencies';
+import { getSourceStation } from '../playbackSource';
+import type { PlaybackState } from '../playbackState';
+import { getEntryTrackId, type Queue, type QueueSnapshot } from '../queue/queue';
+import { createTimer } from '../scheduling/timer';
 
 const SAVE_INTERVAL_MS = 5000;
 /** Lets a new track start before a long queue is serialized. */

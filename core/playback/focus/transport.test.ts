@@ -14,8 +14,8 @@ describe('ducking', () => {
     const volumes = [];
     for (const event of ['duck', 'gain']) {
       audioFocus.emit(event);
-      for (const _ of [1, 2]) {
-        await advanceTime(150);
+      for (const durationMs of [150, 150]) {
+        await advanceTime(durationMs);
         volumes.push(getVolumes().a);
       }
     }

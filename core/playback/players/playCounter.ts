@@ -1,6 +1,6 @@
 import { recordTrackPlay } from '@/database/trackActivity';
 
-import type { PlaybackDependencies } from './playbackDependencies';
+import type { PlaybackDependencies } from '../playbackDependencies';
 
 const PLAY_THRESHOLD_MS = 30_000;
 

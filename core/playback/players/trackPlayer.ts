@@ -2,8 +2,8 @@ import type { TrackRelinks } from '@/core/library/library';
 import type { Track, TrackId } from '@/database/track';
 import { getTracks } from '@/database/tracks';
 
-import type { PlaybackDependencies } from './playbackDependencies';
-import type { PlaybackState } from './playbackState';
+import type { PlaybackDependencies } from '../playbackDependencies';
+import type { PlaybackState } from '../playbackState';
 import { saveMissingDuration } from './saveMissingDuration';
 
 export type TrackPlayerStatus = 'empty' | 'loading' | 'ready' | 'ended' | 'failed';

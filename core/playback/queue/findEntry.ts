@@ -1,4 +1,4 @@
-import type { QueueEntryId } from './playbackState';
+import type { QueueEntryId } from '../playbackState';
 
 export type Direction = 'forward' | 'backward';
 

@@ -1,5 +1,5 @@
-import { createGainRamp } from './gainRamp';
-import type { PlaybackDependencies } from './playbackDependencies';
+import type { PlaybackDependencies } from '../playbackDependencies';
+import { createGainRamp } from '../scheduling/gainRamp';
 
 const DUCKED_GAIN = 0.2;
 const DUCKING_RAMP_MS = 300;

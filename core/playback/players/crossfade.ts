@@ -1,6 +1,6 @@
 import type { Settings } from '@/core/settings/settings';
 
-import type { RepeatMode } from './playbackState';
+import type { RepeatMode } from '../playbackState';
 
 /** Each of trackDurationsMs must be known, and long enough for a fade-in and a fade-out. */
 export function canCrossfade(

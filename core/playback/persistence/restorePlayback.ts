@@ -6,15 +6,15 @@ import type { SavedCursor } from '@/database/schema/savedCursor';
 import type { SavedQueue } from '@/database/schema/savedQueue';
 import { getTracks } from '@/database/tracks';
 
-import type { PlaybackController } from './playbackController';
-import type { PlaybackDependencies } from './playbackDependencies';
+import type { PlaybackController } from '../playbackController';
+import type { PlaybackDependencies } from '../playbackDependencies';
 import {
   createQueue,
   getEntryTrackId,
   setQueueShuffled,
   type Queue,
   type QueueSnapshot,
-} from './queue';
+} from '../queue/queue';
 
 type Dependencies = PlaybackDependencies<'database' | 'playbackStore' | 'settingsStore'>;
 

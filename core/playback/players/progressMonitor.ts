@@ -1,8 +1,8 @@
 import { canCrossfade } from './crossfade';
-import type { PlaybackDependencies } from './playbackDependencies';
+import type { PlaybackDependencies } from '../playbackDependencies';
 import { createPlayCounter, type PlayCounterDependencies } from './playCounter';
 import type { PlayerPair } from './playerPair';
-import { createTimer } from './timer';
+import { createTimer } from '../scheduling/timer';
 
 const POLL_INTERVAL_MS = 250;
 const MIN_POLL_INTERVAL_MS = 10;

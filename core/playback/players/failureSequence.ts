@@ -1,5 +1,5 @@
-import type { PlaybackDependencies } from './playbackDependencies';
-import type { QueueEntryId } from './playbackState';
+import type { PlaybackDependencies } from '../playbackDependencies';
+import type { QueueEntryId } from '../playbackState';
 import type { TrackProgress } from './trackPlayer';
 
 /** Bounds one pass over a long queue whose storage was removed to a few seconds. */

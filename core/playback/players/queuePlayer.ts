@@ -1,16 +1,17 @@
 import type { TrackRelinks } from '@/core/library/library';
 
-import type { CommandBuffer } from './commandBuffer';
 import { createFailureSequence } from './failureSequence';
-import type { Direction, EntrySearch } from './findEntry';
-import type { Playback } from './playback';
-import type { QueueEntryId, RepeatMode } from './playbackState';
+import type { CommandBuffer } from '../persistence/commandBuffer';
+import type { Playback } from '../playback';
+import type { QueueEntryId, RepeatMode } from '../playbackState';
 import { createPlayerPair } from './playerPair';
 import { createProgressMonitor, type ProgressMonitorDependencies } from './progressMonitor';
-import { getEntryTrackId, relinkQueue, type QueueSnapshot } from './queue';
-import { removeQueueEntries } from './queueEdits';
-import type { QueueModel, QueueModelState } from './queueModel';
 import type { TrackPlayerDependencies } from './trackPlayer';
+import type { Direction } from '../queue/findEntry';
+import { getEntryTrackId, relinkQueue, type QueueSnapshot } from '../queue/queue';
+import { removeQueueEntries } from '../queue/queueEdits';
+import type { QueueModel, QueueModelState } from '../queue/queueModel';
+import { createQueueNavigator, type EntryPredicate } from '../queue/queueNavigator';
 
 const RESTART_THRESHOLD_MS = 3000;
 const NEXT_REPEAT_MODES: Record<RepeatMode, RepeatMode> = { off: 'all', all: 'one', one: 'off' };
@@ -43,6 +44,10 @@ export function createQueuePlayer(
   { model, queueCommands, onStop }: QueuePlayerOptions,
 ): QueuePlayer {
   const { playbackStore } = dependencies;
+  const { findAdjacentEntry, findUpcomingEntry, findNearestEntry } = createQueueNavigator(
+    dependencies,
+    model,
+  );
   const players = createPlayerPair(dependencies);
   const failures = createFailureSequence(dependencies);
   const monitor = createProgressMonitor(dependencies, players, {
@@ -58,21 +63,6 @@ export function createQueuePlayer(
   /** The direction in which an unplayable entry is skipped. */
   let skipDirection: Direction = 'forward';
   let isPlaying = false;
-
-  /** A radio fallback also wraps, because it lasts until the stream returns. */
-  function findAdjacentEntry(
-    direction: Direction,
-    isMatch: EntrySearch['isMatch'] = () => true,
-  ): QueueEntryId | null {
-    const { repeatMode, radio } = playbackStore.getState();
-    const canWrap = repeatMode !== 'off' || radio.status !== 'idle';
-    return model.findPlayableEntry({ direction, canWrap, isMatch });
-  }
-
-  function findUpcomingEntry(): QueueEntryId | null {
-    const { repeatMode, currentEntryId } = playbackStore.getState();
-    return repeatMode === 'one' ? currentEntryId : findAdjacentEntry('forward');
-  }
 
   function preloadUpcomingEntry(): void {
     players.preloadTrack(getEntryTrackId(model.getState().queue, findUpcomingEntry()));
@@ -129,14 +119,10 @@ export function createQueuePlayer(
   }
 
   /** Returns false when no visible entry satisfies isRemaining. */
-  function leaveCurrentEntry(isRemaining: EntrySearch['isMatch']): boolean {
+  function leaveCurrentEntry(isRemaining: EntryPredicate): boolean {
     const nextEntryId = findAdjacentEntry('forward', isRemaining);
     if (nextEntryId === null) onStop();
-    const entryId =
-      nextEntryId ??
-      model.findVisibleEntry({ direction: 'forward', canWrap: false, isMatch: isRemaining }) ??
-      model.findVisibleEntry({ direction: 'backward', canWrap: false, isMatch: isRemaining });
-
+    const entryId = nextEntryId ?? findNearestEntry(isRemaining);
     if (entryId === null) players.unloadTracks();
     else selectEntry(entryId);
     return entryId !== null;

@@ -1,9 +1,9 @@
-import type { PlaybackController } from './playbackController';
-import type { PlaybackDependencies } from './playbackDependencies';
+import type { PlaybackController } from '../playbackController';
+import type { PlaybackDependencies } from '../playbackDependencies';
 import { startPlaybackSaver } from './playbackSaver';
-import type { Queue, QueueSnapshot } from './queue';
 import { restoreCursor, restoreQueue } from './restorePlayback';
-import { watchTrackFilters } from './trackFilters';
+import type { Queue, QueueSnapshot } from '../queue/queue';
+import { watchTrackFilters } from '../queue/trackFilters';
 
 /**
  * Restores the saved state, releases the commands that waited for it, and starts saving.

@@ -2,7 +2,7 @@ import type { TrackRelinks } from '@/core/library/library';
 import type { BrowsableTrackSource } from '@/core/library/trackSource';
 import type { TrackId } from '@/database/track';
 
-import type { QueueEntryId } from './playbackState';
+import type { QueueEntryId } from '../playbackState';
 import { shuffleValues } from './shuffle';
 
 /** Arrays of numbers instead of an object per entry: 50,000 entries take under 1 MB. */
@@ -39,6 +39,11 @@ export function createQueue(
 
 export function getPlayOrder(queue: Queue): readonly QueueEntryId[] {
   return queue.shuffledEntryIds ?? queue.originalEntryIds;
+}
+
+/** Whether replacing `queue` would discard something that the listener made. */
+export function hasEditedEntries(queue: Queue): boolean {
+  return queue.isEdited && queue.originalEntryIds.length > 0;
 }
 
 export function getEntryTrackId(queue: Queue, entryId: QueueEntryId | null): TrackId | null {

@@ -1,17 +1,15 @@
-import { findEntry, type EntrySearch } from './findEntry';
-import type { PlaybackDependencies } from './playbackDependencies';
-import type { QueueEntryId } from './playbackState';
+import type { PlaybackDependencies } from '../playbackDependencies';
+import type { QueueEntryId } from '../playbackState';
 import {
   createQueue,
   getEntryTrackId,
-  getPlayOrder,
   isEntryInTrackSet,
   listVisibleEntryIds,
   type Queue,
   type QueueSnapshot,
 } from './queue';
 import { EMPTY_TRACK_FILTERS, type TrackFilters } from './trackFilters';
-import type { TrackProgress } from './trackPlayer';
+import type { TrackProgress } from '../players/trackPlayer';
 
 export interface QueueModelState extends TrackFilters {
   queue: Queue;
@@ -27,10 +25,6 @@ export interface QueueModel {
   /** `progress` is published in the same store update. */
   setState(changes: Partial<QueueModelState>, progress?: TrackProgress): void;
   getSnapshot(): QueueSnapshot;
-  /** Searches from the current entry. */
-  findVisibleEntry(search: EntrySearch): QueueEntryId | null;
-  /** Like findVisibleEntry, and skips short tracks. */
-  findPlayableEntry(search: EntrySearch): QueueEntryId | null;
 }
 
 export function createQueueModel({
@@ -47,22 +41,8 @@ export function createQueueModel({
     return entryId !== null && !isEntryInTrackSet(state.queue, entryId, state.hiddenTrackIds);
   }
 
-  function findVisibleEntry(search: EntrySearch): QueueEntryId | null {
-    return findEntry(getPlayOrder(state.queue), state.currentEntryId, {
-      ...search,
-      isMatch: (entryId) => isVisible(entryId) && search.isMatch(entryId),
-    });
-  }
-
   return {
     getState: () => state,
-    findVisibleEntry,
-    findPlayableEntry: (search) =>
-      findVisibleEntry({
-        ...search,
-        isMatch: (entryId) =>
-          !isEntryInTrackSet(state.queue, entryId, state.shortTrackIds) && search.isMatch(entryId),
-      }),
     getSnapshot: () => ({
       queue: state.queue,
       currentEntryId: state.currentEntryId,

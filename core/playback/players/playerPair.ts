@@ -2,10 +2,10 @@ import type { TrackRelinks } from '@/core/library/library';
 import type { TrackId } from '@/database/track';
 import { createEmitter, type Subscribe } from '@/services/subscription';
 
-import { createGainRamp } from './gainRamp';
-import type { PlaybackDependencies } from './playbackDependencies';
+import type { PlaybackDependencies } from '../playbackDependencies';
 import { createTrackPlayer, type TrackPlayer, type TrackPlayerDependencies } from './trackPlayer';
-import { computeVolume } from './volume';
+import { createGainRamp } from '../scheduling/gainRamp';
+import { computeVolume } from '../volume';
 
 /**
  * The active player holds the current track. The standby player holds the next one, paused, except
