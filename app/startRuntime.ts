@@ -5,6 +5,7 @@ import { createLibrary } from '@/core/library/createLibrary';
 import { createRecordLoaders } from '@/core/library/recordLoaders';
 import { createPlayback } from '@/core/playback/createPlayback';
 import { openDatabase, toDatabaseOpenError } from '@/database/openDatabase';
+import { createForegroundStore } from '@/store/foregroundStore';
 import { createPlaybackStore } from '@/store/playbackStore';
 import { createQueryClient } from '@/store/queryClient';
 import { createScanStore } from '@/store/scanStore';
@@ -44,6 +45,7 @@ export async function startRuntime({
 
   return {
     ...state,
+    playbackStore: createForegroundStore(state.playbackStore, services.appLifecycle),
     services,
     errorLog,
     queryClient,

@@ -24,6 +24,7 @@ export interface Runtime {
   errorReporter: ErrorReporter;
   settingsStore: StoreApi<Settings>;
   scanStore: StoreApi<ScanState>;
+  /** For rendering: it is not updated while the app is in the background. */
   playbackStore: StoreApi<PlaybackState>;
   library: Library;
   recordLoaders: RecordLoaders;
