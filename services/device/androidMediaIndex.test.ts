@@ -1,11 +1,14 @@
 import * as MediaLibrary from 'expo-media-library/legacy';
+import { Platform } from 'react-native';
 import { expect, test, vi } from 'vitest';
+
+import { createDeviceStorage } from '@/test/support/fakeExpoFileSystem';
 
 import { createAndroidMediaIndex, PAGE_SIZE } from './androidMediaIndex';
 import { createVolumePaths } from './volumePaths';
 
-vi.mock('react-native', () => ({}));
-vi.mock('expo-file-system', () => ({}));
+vi.mock('react-native', () => ({ Platform: {} }));
+vi.mock('expo-file-system', () => import('@/test/support/fakeExpoFileSystem'));
 vi.mock('expo-media-library/legacy', () => ({
   getAssetsAsync: vi.fn(),
   getPermissionsAsync: vi.fn(),
@@ -104,4 +107,19 @@ test.each([
   expect(await mediaIndex.getPermissionStatus()).toBe(expectedStatus);
   expect(await mediaIndex.requestPermission()).toBe(expectedStatus);
   expect(MediaLibrary.requestPermissionsAsync).toHaveBeenLastCalledWith(false, ['audio']);
+});
+
+test('finds the preferred cover file up to Android 12 only', async () => {
+  const { documentsPath, getUri } = createDeviceStorage({
+    'Documents/A [#1]/front.jpg': '',
+    'Documents/A [#1]/folder.png': '',
+    'Documents/B/cover.jpg/a.mp3': '',
+  });
+  const { findCoverUri } = createAndroidMediaIndex(createVolumePaths(documentsPath));
+
+  Platform.Version = 32;
+  expect(await findCoverUri('internal/A [#1]')).toBe(getUri('Documents/A [#1]/folder.png'));
+  expect(await findCoverUri('internal/B')).toBeNull();
+  Platform.Version = 33;
+  expect(await findCoverUri('internal/A [#1]')).toBeNull();
 });

@@ -1,8 +1,9 @@
+import { File } from 'expo-file-system';
 import type * as MediaLibrary from 'expo-media-library/legacy';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
+import { COVER_FILE_NAMES } from '../files/fileNames';
 import type { MediaFile, MediaIndex, PermissionStatus } from '../mediaIndex';
-import { findCoverUri } from './coverFile';
 import type { VolumePaths } from './volumePaths';
 
 /** Each page repeats the whole query, so pages are large. */
@@ -10,6 +11,8 @@ export const PAGE_SIZE = 5000;
 const MAX_ATTEMPT_COUNT = 3;
 /** An asset's `uri` is this prefix and an absolute path that is not percent-encoded. */
 const ASSET_URI_PREFIX = 'file://';
+/** From Android 13 on, the audio permission does not cover images. */
+const MAX_COVER_FILE_API_LEVEL = 32;
 
 /** Deferred, because the iOS build does not link this library and importing it there would throw. */
 function importMediaLibrary(): Promise<typeof MediaLibrary> {
@@ -57,6 +60,16 @@ async function readAllPages(volumePaths: VolumePaths): Promise<MediaFile[] | nul
   return [...filesByPath.values()];
 }
 
+/**
+ * Shared storage ignores letter case, so the names are probed. Listing the directory would block the
+ * JavaScript thread for two native calls per entry.
+ */
+function findCoverUri({ getFileUri }: VolumePaths, directoryPath: string): string | null {
+  if (Number(Platform.Version) > MAX_COVER_FILE_API_LEVEL) return null;
+  const uris = COVER_FILE_NAMES.map((fileName) => getFileUri(`${directoryPath}/${fileName}`));
+  return uris.find((uri) => new File(uri).exists) ?? null;
+}
+
 /** Reads MediaStore, which indexes the internal storage and every mounted SD card. */
 export function createAndroidMediaIndex(volumePaths: VolumePaths): MediaIndex {
   return {
@@ -78,7 +91,7 @@ export function createAndroidMediaIndex(volumePaths: VolumePaths): MediaIndex {
         `listAudioFiles failed: the index changed between pages, attemptCount=${MAX_ATTEMPT_COUNT}`,
       );
     },
-    findCoverUri: (directoryPath) => findCoverUri(volumePaths, directoryPath),
+    findCoverUri: async (directoryPath) => findCoverUri(volumePaths, directoryPath),
     getFileUri: volumePaths.getFileUri,
     getSystemPath: volumePaths.getSystemPath,
   };

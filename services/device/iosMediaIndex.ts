@@ -2,9 +2,9 @@ import { Directory, File } from 'expo-file-system';
 import { Linking } from 'react-native';
 
 import { walkAudioFiles, type DirectoryEntry, type FileStats } from '../files/directoryWalk';
+import { findCoverFileName } from '../files/fileNames';
 import { INTERNAL_VOLUME_ID, type MediaIndex } from '../mediaIndex';
 import type { Scheduler } from '../scheduler';
-import { findCoverUri } from './coverFile';
 import { createVolumePaths, type VolumePaths } from './volumePaths';
 
 /** How the Files app shows the Documents directory, whose real path changes with each update. */
@@ -44,7 +44,11 @@ export function createIosMediaIndex(volumePaths: VolumePaths, scheduler: Schedul
     requestPermission: async () => 'granted',
     openSystemSettings: () => Linking.openSettings(),
     listAudioFiles: () => walkAudioFiles(INTERNAL_VOLUME_ID, listDirectory),
-    findCoverUri: (directoryPath) => findCoverUri(volumePaths, directoryPath),
+    async findCoverUri(directoryPath) {
+      const files = (await listDirectory(directoryPath)).filter((entry) => !entry.isDirectory);
+      const fileName = findCoverFileName(files.map((file) => file.name));
+      return fileName === null ? null : volumePaths.getFileUri(`${directoryPath}/${fileName}`);
+    },
     getFileUri: volumePaths.getFileUri,
     getSystemPath: createVolumePaths(DISPLAYED_DOCUMENTS_PATH).getSystemPath,
   };

@@ -3,7 +3,7 @@ const AUDIO_EXTENSION_PATTERN = /\.(?:mp3|flac|aac|m4a|m4b|wav|ogg|oga|opus|aiff
 const APPLE_DOUBLE_PREFIX = '._';
 
 /** In order of preference. */
-const COVER_FILE_NAMES = ['cover', 'folder', 'front'].flatMap((baseName) =>
+export const COVER_FILE_NAMES = ['cover', 'folder', 'front'].flatMap((baseName) =>
   ['jpg', 'jpeg', 'png'].map((extension) => `${baseName}.${extension}`),
 );
 
