@@ -5,7 +5,6 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SnackbarAnchor } from '@/components/navigation/SnackbarAnchor';
 import { NowPlayingContent } from '@/components/player/NowPlayingContent';
 import { NowPlayingHeader } from '@/components/player/NowPlayingHeader';
 import { NowPlayingShortcuts } from '@/components/player/NowPlayingShortcuts';
@@ -28,7 +27,7 @@ export function NowPlayingScreen(): ReactElement {
     <GestureDetector gesture={createGesture()}>
       <Animated.View style={[styles.panel, slideStyle]}>
         <Backdrop role="region" aria-label={t('player.nowPlaying')}>
-          <View style={[styles.column, { paddingTop: insets.top }]}>
+          <View style={[styles.column, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
             <NowPlayingHeader nowPlaying={nowPlaying} />
             {nowPlaying ? (
               <NowPlayingContent nowPlaying={nowPlaying} />
@@ -40,9 +39,7 @@ export function NowPlayingScreen(): ReactElement {
                 action={{ label: t('player.browseMusic'), onPress: goBack }}
               />
             )}
-            <SnackbarAnchor style={{ paddingBottom: insets.bottom }}>
-              {nowPlaying && <NowPlayingShortcuts nowPlaying={nowPlaying} />}
-            </SnackbarAnchor>
+            {nowPlaying && <NowPlayingShortcuts nowPlaying={nowPlaying} />}
           </View>
         </Backdrop>
       </Animated.View>
