@@ -1,15 +1,13 @@
-import { eq } from 'drizzle-orm';
-
 import type { Session } from './database';
+import { isInList } from './jsonQueries';
 import { trackArtwork, type TrackArtwork } from './schema/trackArtwork';
 import type { TrackId } from './track';
 
-export async function getTrackArtwork(
+export async function listTrackArtwork(
   session: Session,
-  trackId: TrackId,
-): Promise<TrackArtwork | null> {
-  const query = session.select().from(trackArtwork).where(eq(trackArtwork.trackId, trackId));
-  return (await query.get()) ?? null;
+  trackIds: readonly TrackId[],
+): Promise<TrackArtwork[]> {
+  return session.select().from(trackArtwork).where(isInList(trackArtwork.id, trackIds));
 }
 
 export async function saveTrackArtwork(session: Session, row: TrackArtwork): Promise<void> {
@@ -17,5 +15,5 @@ export async function saveTrackArtwork(session: Session, row: TrackArtwork): Pro
   await session
     .insert(trackArtwork)
     .values(row)
-    .onConflictDoUpdate({ target: trackArtwork.trackId, set: { fileVersion, artworkKey } });
+    .onConflictDoUpdate({ target: trackArtwork.id, set: { fileVersion, artworkKey } });
 }

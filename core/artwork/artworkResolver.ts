@@ -4,7 +4,6 @@ import { createConcurrencyLimiter } from '@/services/artwork/concurrencyLimiter'
 import { createCoverFileFinder, type CoverFileDependencies } from './coverFiles';
 import { createEmbeddedArtwork, type EmbeddedArtworkDependencies } from './embeddedArtwork';
 
-const MAX_CONCURRENT_LOOKUP_COUNT = 8;
 /** Each extraction holds a whole picture in memory and parses on the JavaScript thread. */
 const MAX_CONCURRENT_EXTRACTION_COUNT = 2;
 
@@ -16,40 +15,38 @@ export interface ArtworkResolver {
   resolveArtworkUri(track: Track, signal?: AbortSignal): Promise<string | null>;
 }
 
-type ResolveStep = ArtworkResolver['resolveArtworkUri'];
-
-/** Each step has its own queue, so that a cached image never waits for an extraction. */
-function createStep(maxRunningCount: number, findUri: ResolveStep): ResolveStep {
-  const runTask = createConcurrencyLimiter(maxRunningCount);
-  return (track, signal) => runTask(async () => (signal?.aborted ? null : findUri(track)));
-}
-
 export function createArtworkResolver(
   dependencies: EmbeddedArtworkDependencies & CoverFileDependencies,
 ): ArtworkResolver {
-  const embeddedArtwork = createEmbeddedArtwork(dependencies);
+  const { findCachedUri, extractUri } = createEmbeddedArtwork(dependencies);
   const findCoverUri = createCoverFileFinder(dependencies);
+  const runExtraction = createConcurrencyLimiter(MAX_CONCURRENT_EXTRACTION_COUNT);
 
-  const findCachedUri = createStep(MAX_CONCURRENT_LOOKUP_COUNT, embeddedArtwork.findCachedUri);
-  const extractUri = createStep(MAX_CONCURRENT_EXTRACTION_COUNT, embeddedArtwork.extractUri);
-  const findCoverFileUri = createStep(MAX_CONCURRENT_LOOKUP_COUNT, (track) =>
-    findCoverUri(track.directoryPath),
-  );
+  /** Returns the lookups that apply to `track`, in order of preference. */
+  function listLookups(track: Track, signal?: AbortSignal): (() => Promise<string | null>)[] {
+    const findCached = (): Promise<string | null> => findCachedUri(track);
+    const findCover = (): Promise<string | null> => findCoverUri(track.directoryPath);
+    const extractEmbedded = (): Promise<string | null> =>
+      runExtraction(async () => (signal?.aborted ? null : extractUri(track)));
 
-  const findEmbeddedUri: ResolveStep = async (track, signal) => {
-    if (!track.hasArtwork && !track.isTagReadPending) return null;
-    return (await findCachedUri(track, signal)) ?? extractUri(track, signal);
-  };
+    if (!track.isAvailable) return [findCached];
+    return track.hasArtwork || track.isTagReadPending
+      ? [findCached, extractEmbedded, findCover]
+      : [findCover];
+  }
 
   return {
     async resolveArtworkUri(track, signal) {
-      try {
-        if (!track.isAvailable) return await findCachedUri(track, signal);
-        return (await findEmbeddedUri(track, signal)) ?? (await findCoverFileUri(track, signal));
-      } catch (error) {
-        dependencies.errorReporter.logError('resolveArtworkUri', error);
-        return null;
+      for (const findUri of listLookups(track, signal)) {
+        if (signal?.aborted) break;
+        try {
+          const uri = await findUri();
+          if (uri !== null) return uri;
+        } catch (error) {
+          dependencies.errorReporter.logError('resolveArtworkUri', error);
+        }
       }
+      return null;
     },
   };
 }

@@ -1,19 +1,17 @@
-import type { Database } from '@/database/database';
 import type { MediaIndex } from '@/services/mediaIndex';
 
-export interface CoverFileDependencies {
-  database: Database;
-  mediaIndex: Pick<MediaIndex, 'findCoverUri'>;
-}
+import type { ScanContext } from '../library/scan/scanContext';
 
-/** Returns a findCoverUri that lists each directory once between two changes of the library. */
+export type CoverFileDependencies = Pick<ScanContext, 'mediaIndex' | 'scanStore'>;
+
+/** Returns a findCoverUri that lists each directory once between two scans. */
 export function createCoverFileFinder({
-  database,
   mediaIndex,
+  scanStore,
 }: CoverFileDependencies): MediaIndex['findCoverUri'] {
   const coverUris = new Map<string, Promise<string | null>>();
-  database.subscribe((topics) => {
-    if (topics.includes('library')) coverUris.clear();
+  scanStore.subscribe((state, previousState) => {
+    if (state.lastScanAtMs !== previousState.lastScanAtMs) coverUris.clear();
   });
 
   return async (directoryPath) => {

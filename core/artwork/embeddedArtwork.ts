@@ -1,11 +1,12 @@
 import type { Database } from '@/database/database';
 import type { TrackArtwork } from '@/database/schema/trackArtwork';
 import type { Track } from '@/database/track';
-import { getTrackArtwork, saveTrackArtwork } from '@/database/trackArtwork';
+import { listTrackArtwork, saveTrackArtwork } from '@/database/trackArtwork';
 import type { ArtworkCache } from '@/services/artworkCache';
 import type { TagReader } from '@/services/tagReader';
 
 import type { ErrorReporter } from '../errors/errorReporter';
+import { createBatchLoader } from '../library/batchLoader';
 
 export interface EmbeddedArtworkDependencies {
   database: Database;
@@ -30,6 +31,7 @@ export function createEmbeddedArtwork({
   artworkCache,
   errorReporter,
 }: EmbeddedArtworkDependencies): EmbeddedArtwork {
+  const loadRow = createBatchLoader((trackIds) => listTrackArtwork(database.session, trackIds));
   /** Extractions whose result is not in the database yet, shared by all requests for the file. */
   const unsavedExtractions = new Map<string, Promise<TrackArtwork | null>>();
 
@@ -38,7 +40,7 @@ export function createEmbeddedArtwork({
       const image = await tagReader.readArtwork(track.path);
       if (image === null) return null;
       const artworkKey = await artworkCache.storeImage(image);
-      return { trackId: track.id, fileVersion: getFileVersion(track), artworkKey };
+      return { id: track.id, fileVersion: getFileVersion(track), artworkKey };
     } catch (error) {
       errorReporter.logError('extractImage', error);
       return null;
@@ -60,7 +62,7 @@ export function createEmbeddedArtwork({
 
   return {
     async findCachedUri(track) {
-      const row = await getTrackArtwork(database.session, track.id);
+      const row = await loadRow(track.id);
       if (row?.fileVersion !== getFileVersion(track)) return null;
       return artworkCache.getImageUri(row.artworkKey);
     },

@@ -4,7 +4,8 @@ import { tracks } from './tracks';
 
 /** The cache key of each embedded picture that has been shown, so that no file is parsed twice. */
 export const trackArtwork = sqliteTable('track_artwork', {
-  trackId: integer('track_id')
+  /** The id of the track. */
+  id: integer('track_id')
     .primaryKey()
     .references(() => tracks.id, { onDelete: 'cascade', onUpdate: 'cascade' }),
   /** Identifies the content that the picture was read from. A retagged file has another value. */

@@ -8,8 +8,7 @@ import type { ArtworkCache } from '../artworkCache';
 const TEMPORARY_FILE_NAME = 'incomplete';
 
 function describeFile(file: File): StoredImage {
-  const { size, modificationTime } = file.info();
-  return { key: file.name, sizeBytes: size ?? 0, storedAtMs: modificationTime ?? 0 };
+  return { key: file.name, sizeBytes: file.size ?? 0, storedAtMs: file.lastModified ?? 0 };
 }
 
 /** One file per image, named by its key, in the cache directory, which the system may empty. */
