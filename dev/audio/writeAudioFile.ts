@@ -1,11 +1,11 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { dirname, extname } from 'node:path';
 
-import { DEFAULT_ARTWORK_DESIGN, renderArtwork } from '../artwork/renderArtwork';
 import { encodeId3Tag, type FileTags } from './id3Encoder';
 import { encodeTone } from './mp3Encoder';
 import { renderTone, type Tone } from './pcm';
 import { encodeRiffChunk, encodeWav } from './wavEncoder';
+import { DEFAULT_ARTWORK_DESIGN, renderArtwork } from '../artwork/renderArtwork';
 
 const ARTWORK_WIDTH_PX = 300;
 

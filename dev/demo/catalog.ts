@@ -1,5 +1,5 @@
-import { DEFAULT_ARTWORK_DESIGN, type ArtworkDesign } from '../artwork/renderArtwork';
 import { STYLES, type Style } from './styles';
+import { DEFAULT_ARTWORK_DESIGN, type ArtworkDesign } from '../artwork/renderArtwork';
 
 export interface DemoAlbum {
   directoryPath: string;

@@ -1,6 +1,6 @@
-import type { Random } from '../node/random';
 import type { InstrumentName } from './instruments';
 import type { Part, Style } from './styles';
+import type { Random } from '../node/random';
 
 /** A step is a sixteenth note. */
 export const STEPS_PER_BAR = 16;

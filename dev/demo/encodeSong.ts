@@ -1,11 +1,11 @@
+import { composeSong, STEPS_PER_SECTION } from './composeSong';
+import { STYLES, type Style } from './styles';
+import type { Synthesizer } from './synthesizer';
 import type { FrameEncoder } from '../audio/mp3Encoder';
 import { joinFrames, SAMPLES_PER_FRAME, type Mp3Frame } from '../audio/mp3Frames';
 import { countSamples } from '../audio/pcm';
 import { encodeWav } from '../audio/wavEncoder';
 import type { Random } from '../node/random';
-import { composeSong, STEPS_PER_SECTION } from './composeSong';
-import { STYLES, type Style } from './styles';
-import type { Synthesizer } from './synthesizer';
 
 const [INTRO, VERSE, CHORUS, ENDING] = [0, 1, 2, 3];
 /** Repeated until the song has its length. */
@@ -14,7 +14,7 @@ const BEATS_PER_SECTION = STEPS_PER_SECTION / 4;
 const MIN_SONG_MS = 95_000;
 const MAX_SONG_MS = 225_000;
 
-interface SongDependencies {
+export interface SongDependencies {
   synthesizer: Synthesizer;
   encodeFrames: FrameEncoder;
   random: Random;

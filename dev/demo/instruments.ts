@@ -22,7 +22,7 @@ function addOvertone(samples: Float32Array, fundamentalHz: number, overtone: Ove
   let previous = 0;
   let current = amplitude * Math.sin(radiansPerSample);
   for (let index = 1; index < samples.length; index += 1) {
-    samples[index] = (samples[index] ?? 0) + current;
+    samples[index] = (samples[index] as number) + current;
     const next = coefficient * current - decay * decay * previous;
     previous = current;
     current = next;

@@ -1,6 +1,6 @@
-import { countSamples } from '../audio/pcm';
 import type { Note } from './composeSong';
 import { INSTRUMENTS } from './instruments';
+import { countSamples } from '../audio/pcm';
 
 const TAIL_MS = 1500;
 const PEAK_AMPLITUDE = 0.7;
@@ -18,9 +18,9 @@ function addReverb(drySamples: Float32Array): Float32Array {
   for (const delay of REVERB_DELAYS_MS.map(countSamples)) {
     const echoes = drySamples.slice();
     for (let index = delay; index < samples.length; index += 1) {
-      const echo = echoes[index - delay] ?? 0;
-      echoes[index] = (echoes[index] ?? 0) + REVERB_FEEDBACK * echo;
-      samples[index] = (samples[index] ?? 0) + REVERB_GAIN * echo;
+      const echo = echoes[index - delay] as number;
+      echoes[index] = (echoes[index] as number) + REVERB_FEEDBACK * echo;
+      samples[index] = (samples[index] as number) + REVERB_GAIN * echo;
     }
   }
   return samples;
@@ -29,12 +29,12 @@ function addReverb(drySamples: Float32Array): Float32Array {
 function normalizePeak(samples: Float32Array): Float32Array {
   let peak = 0;
   for (let index = 0; index < samples.length; index += 1) {
-    const amplitude = Math.abs(samples[index] ?? 0);
+    const amplitude = Math.abs(samples[index] as number);
     if (amplitude > peak) peak = amplitude;
   }
   const gain = PEAK_AMPLITUDE / peak;
   for (let index = 0; index < samples.length; index += 1) {
-    samples[index] = (samples[index] ?? 0) * gain;
+    samples[index] = (samples[index] as number) * gain;
   }
   return samples;
 }
@@ -48,9 +48,12 @@ function addNote(
   const offset = Math.round(note.startStep * samplesPerStep);
   const releaseLength = countSamples(INSTRUMENTS[note.instrument].releaseMs);
   const length = Math.min(note.stepCount * samplesPerStep + releaseLength, waveform.length);
+  const releaseStep = note.gain / releaseLength;
+  let { gain } = note;
   for (let index = 0; index < length; index += 1) {
-    const gain = note.gain * Math.min(1, (length - index) / releaseLength);
-    samples[offset + index] = (samples[offset + index] ?? 0) + gain * (waveform[index] ?? 0);
+    if (index >= length - releaseLength) gain -= releaseStep;
+    samples[offset + index] =
+      (samples[offset + index] as number) + gain * (waveform[index] as number);
   }
 }
 
