@@ -9,7 +9,7 @@ import {
 } from '@/database/openDatabase';
 import type { DatabaseFile } from '@/services/databaseFile';
 
-export interface LaunchState {
+interface LaunchState {
   runtime: Runtime | null;
   /** Also set beside a runtime, when a later statement finds the database corrupt. */
   failure: DatabaseOpenFailure | null;

@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 
 /** `covered`: another overlay is above it. `closing`: it stays mounted for its exit animation. */
-export type OverlayPhase = 'active' | 'covered' | 'closing';
+type OverlayPhase = 'active' | 'covered' | 'closing';
 
 export const OverlayPhaseContext = createContext<OverlayPhase>('active');
 

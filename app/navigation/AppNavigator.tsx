@@ -1,9 +1,9 @@
 import {
+  createNavigationContainerRef,
   DefaultTheme,
   NavigationContainer,
-  useNavigationContainerRef,
 } from '@react-navigation/native';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 
 import { OnboardingScreen } from '@/app/screens/OnboardingScreen';
 import { OverlayHost } from '@/components/ui/OverlayHost';
@@ -19,8 +19,8 @@ import type { RootStackParams } from './routes';
 export function AppNavigator(): ReactElement | null {
   const { colors, isDark, isRightToLeft } = useTheme();
   const needsOnboarding = useNeedsOnboarding();
-  const container = useNavigationContainerRef<RootStackParams>();
-  const appNavigation = useMemo(() => createAppNavigation(container), [container]);
+  const [container] = useState(createNavigationContainerRef<RootStackParams>);
+  const [appNavigation] = useState(() => createAppNavigation(container));
   const navigationTheme = useMemo(
     () => ({
       ...DefaultTheme,

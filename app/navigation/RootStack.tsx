@@ -1,6 +1,7 @@
 import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
+  type NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
@@ -34,8 +35,13 @@ const NOW_PLAYING_OPTIONS: NativeStackNavigationOptions = {
   gestureEnabled: false,
 };
 
-// iOS would push a card beneath Now Playing, so the screens that open from it are modals too.
-const ABOVE_NOW_PLAYING_OPTIONS: NativeStackNavigationOptions = { presentation: 'containedModal' };
+/** iOS would push a card beneath Now Playing, so a screen that opens above it is a modal too. */
+function getPlayerScreenOptions({
+  navigation,
+}: Pick<NativeStackScreenProps<RootStackParams>, 'navigation'>): NativeStackNavigationOptions {
+  const isNowPlayingOpen = navigation.getState().routes.some(({ name }) => name === 'NowPlaying');
+  return { presentation: isNowPlayingOpen ? 'containedModal' : 'card' };
+}
 
 function SearchStack(): ReactElement {
   return <LibraryStack firstScreenName="Search" />;
@@ -60,7 +66,7 @@ export function RootStack(): ReactElement {
         layout={renderSlidingScreen}
         options={NOW_PLAYING_OPTIONS}
       />
-      <Stack.Group screenOptions={ABOVE_NOW_PLAYING_OPTIONS}>
+      <Stack.Group screenOptions={getPlayerScreenOptions}>
         <Stack.Screen name="Queue" component={QueueScreen} />
         <Stack.Screen name="Equalizer" component={EqualizerScreen} />
       </Stack.Group>

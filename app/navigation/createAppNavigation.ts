@@ -1,4 +1,10 @@
-import { StackActions, type NavigationContainerRef } from '@react-navigation/native';
+import {
+  CommonActions,
+  StackActions,
+  type NavigationContainerRef,
+  type NavigationState,
+  type PartialState,
+} from '@react-navigation/native';
 
 import type { AppNavigation } from '@/contexts/AppNavigationContext';
 import type { BrowsableTrackSource } from '@/core/library/trackSource';
@@ -6,19 +12,32 @@ import type { BrowsableTrackSource } from '@/core/library/trackSource';
 import { planStackChange } from './planStackChange';
 import type { DetailParams, LibraryStackParams, RootStackParams, TabName } from './routes';
 
+const MODAL_NAMES: ReadonlySet<keyof RootStackParams> = new Set(['Queue', 'Equalizer']);
+
 export function createAppNavigation(
   container: NavigationContainerRef<RootStackParams>,
 ): AppNavigation {
+  /** Returns to the route when it is open. Otherwise only a modal goes above Now Playing. */
+  function openRootRoute<Name extends keyof RootStackParams>(
+    name: Name,
+    params?: RootStackParams[Name],
+  ): void {
+    const routes = container.getRootState()?.routes ?? [];
+    const isBeneathNowPlaying = routes.at(-1)?.name === 'NowPlaying' && !MODAL_NAMES.has(name);
+
+    if (isBeneathNowPlaying && !routes.some((route) => route.name === name)) {
+      const nextRoutes = [...routes.slice(0, -1), { name, params }, ...routes.slice(-1)];
+      container.resetRoot({ routes: nextRoutes } as PartialState<NavigationState>);
+    }
+    container.dispatch(CommonActions.navigate(name, params, { pop: true }));
+  }
+
   function openTab(name: TabName): void {
-    container.navigate(
-      'Library',
-      { screen: `${name}Tab`, params: { screen: name, pop: true } },
-      { pop: true },
-    );
+    openRootRoute('Library', { screen: `${name}Tab`, params: { screen: name, pop: true } });
   }
 
   function openSearch(params?: LibraryStackParams['Search']): void {
-    container.navigate('SearchStack', { screen: 'Search', params, pop: true }, { pop: true });
+    openRootRoute('SearchStack', { screen: 'Search', params, pop: true });
   }
 
   /** Opens the screen in Search's stack while that is open, else in the selected tab's. */
@@ -63,7 +82,7 @@ export function createAppNavigation(
     goBack: () => {
       if (container.canGoBack()) container.goBack();
     },
-    openScreen: (screenName) => container.navigate(screenName, undefined, { pop: true }),
+    openScreen: openRootRoute,
     openSearch: () => openSearch(),
     openDirectory: (directoryPath) =>
       directoryPath === null ? openTab('Directories') : openDetail('Directory', { directoryPath }),

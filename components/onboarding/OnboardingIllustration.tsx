@@ -10,6 +10,9 @@ interface Cover {
   shapes: ViewStyle[];
 }
 
+const CANVAS_HEIGHT = 248;
+const MIN_SCALE = 0.45;
+
 function createCircle(x: number, y: number, radius: number, color: string): ViewStyle {
   const size = 2 * radius;
   return { ...createBox(x - radius, y - radius, size, size, color), borderRadius: radius };
@@ -57,9 +60,13 @@ const COVERS: Cover[] = [
 ];
 
 /** Three album covers that fan out of the app's folder. */
-export function OnboardingIllustration(): ReactElement {
+export function OnboardingIllustration({ maxHeight }: { maxHeight: number }): ReactElement {
+  const scale = Math.min(1, Math.max(MIN_SCALE, maxHeight / CANVAS_HEIGHT));
+  // A transform leaves the layout size as it is.
+  const marginVertical = (CANVAS_HEIGHT * (scale - 1)) / 2;
+
   return (
-    <LeftToRight aria-hidden style={styles.canvas}>
+    <LeftToRight aria-hidden style={[styles.canvas, { marginVertical, transform: [{ scale }] }]}>
       {COVERS.map(({ frame, shapes }, coverIndex) => (
         <View key={coverIndex} style={[frame, styles.cover]}>
           {shapes.map((shape, shapeIndex) => (
@@ -73,6 +80,12 @@ export function OnboardingIllustration(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  canvas: { width: 280, height: 248, alignItems: 'center', justifyContent: 'flex-end' },
+  canvas: {
+    width: 280,
+    height: CANVAS_HEIGHT,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
   cover: { borderRadius: RADIUS.card, overflow: 'hidden', boxShadow: '0 4px 16px #00000033' },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ScreenFrame } from '@/components/navigation/ScreenFrame';
 import type { IconName } from '@/components/ui/Icon';
@@ -8,6 +8,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { MAX_BAR_FONT_SCALE, SIZES, SPACING } from '@/constants/tokens';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 
 import { OnboardingIllustration } from './OnboardingIllustration';
 
@@ -19,6 +20,8 @@ const TOPIC_ICONS = {
   privacy: 'lock',
 } as const satisfies Record<string, IconName>;
 
+const TEXT_AND_BUTTONS_HEIGHT = 610;
+
 interface OnboardingLayoutProps {
   topics: readonly (keyof typeof TOPIC_ICONS)[];
   /** The buttons, which stay in view. */
@@ -27,16 +30,16 @@ interface OnboardingLayoutProps {
 
 export function OnboardingLayout({ topics, children }: OnboardingLayoutProps): ReactElement {
   const { t } = useTranslation();
+  const { height, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
 
   return (
     <ScreenFrame>
       <ScrollView tabIndex={0} contentContainerStyle={[styles.column, styles.content]}>
-        <View style={styles.illustration}>
-          <OnboardingIllustration />
-        </View>
+        <OnboardingIllustration maxHeight={height - TEXT_AND_BUTTONS_HEIGHT * fontScale} />
         <Text
           role="heading"
-          variant="screenTitle"
+          variant={isNarrow ? 'headline' : 'screenTitle'}
           isCentered
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           style={styles.title}
@@ -62,7 +65,6 @@ export function OnboardingLayout({ topics, children }: OnboardingLayoutProps): R
 const styles = StyleSheet.create({
   column: { width: '100%', maxWidth: 480, alignSelf: 'center' },
   content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.xs, padding: SPACING.sm },
-  illustration: { alignItems: 'center' },
   title: { marginTop: SPACING.lg, marginBottom: SPACING.md, marginHorizontal: SPACING.md },
   buttons: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
 });

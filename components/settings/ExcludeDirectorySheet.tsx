@@ -2,7 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
@@ -12,6 +11,8 @@ import type { Subdirectory } from '@/core/library/directoryListing';
 import { useDirectoryExclusion } from '@/hooks/useDirectoryExclusion';
 import { useDirectoryLabels } from '@/hooks/useDirectoryLabels';
 import { useDirectoryListing } from '@/hooks/useDirectoryListing';
+
+import { RowActionButton } from './RowActionButton';
 
 export function ExcludeDirectorySheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
@@ -34,10 +35,10 @@ export function ExcludeDirectorySheet({ onClose }: { onClose: () => void }): Rea
       subtitle={t('common.trackCount', { count: trackCount })}
       onPress={() => setOpenedPaths([...openedPaths, path])}
       trailing={
-        <Button
-          variant="text"
-          label={t('excludedDirectories.exclude')}
-          aria-label={getExcludeLabel(path)}
+        <RowActionButton
+          icon="folder-off"
+          text={t('excludedDirectories.exclude')}
+          label={getExcludeLabel(path)}
           onPress={() => excludeDirectory(path)}
         />
       }

@@ -18,6 +18,9 @@ interface SliderProps extends SliderValue {
   style?: StyleProp<ViewStyle>;
 }
 
+/** With a step of 0, Android's slider has only 128 positions. */
+const CONTINUOUS_STEP_COUNT = 1000;
+
 export function Slider({
   step = 1,
   onDrag,
@@ -30,6 +33,8 @@ export function Slider({
   const styles = useStyles();
   // Held during a drag, so that a changing `value` does not pull the thumb from under the finger.
   const [heldValue, setHeldValue] = useState<number | null>(null);
+  // The library warns about an empty range, as that of a track of unknown duration is.
+  const rangeLength = Math.max(range.max - range.min, 1);
 
   const startDrag = (): void => {
     setHeldValue(value);
@@ -54,9 +59,8 @@ export function Slider({
         <NativeSlider
           value={heldValue ?? value}
           minimumValue={range.min}
-          // The library warns about an empty range, as that of a track of unknown duration is.
-          maximumValue={Math.max(range.max, range.min + 1)}
-          step={step}
+          maximumValue={range.min + rangeLength}
+          step={step || rangeLength / CONTINUOUS_STEP_COUNT}
           disabled={disabled}
           tapToSeek
           // Under dir="rtl" the web slider mirrors its drawing but not its input.

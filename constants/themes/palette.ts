@@ -1,7 +1,5 @@
 export const THEME_IDS = ['classic', 'glass'] as const;
 
-export type ThemeId = (typeof THEME_IDS)[number];
-
 /** The roles with which a Surface can be filled. */
 export const SURFACE_TONES = [
   'surface',

@@ -68,3 +68,24 @@ test('overlays take and return the focus, and ask before typed text is lost', as
   await getButton(overlay, 'Discard').click();
   await expect(getButton(page, 'New playlist')).toBeFocused();
 });
+
+test('a link in Now Playing closes it, so that Back leads to the library', async ({
+  page,
+  music,
+  app,
+}) => {
+  await music.writeTracks({ 'Music/Rock/One.mp3': {} });
+  await app.openScanned();
+  await getButton(page, 'Search').click();
+  await page.locator('#root input').fill('one');
+  await getRow(page, 'One').click();
+  await getButton(page, 'Back').click();
+  await getRow(page, 'Rock').click();
+
+  await page.getByRole('button', { name: 'Now Playing:' }).click();
+  await page.getByRole('link', { name: 'Playing from search' }).click();
+  await expect(page.locator('#root input')).toHaveValue('one');
+  await getButton(page, 'Back').click();
+
+  await expect(page.getByRole('heading', { name: 'Rock' })).toBeVisible();
+});
