@@ -2,7 +2,7 @@ import { createContext, type ReactNode } from 'react';
 
 import { useRequiredContext } from './useRequiredContext';
 
-type RenderOverlay = (close: () => void) => ReactNode;
+export type RenderOverlay = (close: () => void) => ReactNode;
 
 export interface OverlayController {
   /** Shows a Sheet or a Dialog above every screen, and above the overlays that are open. */

@@ -19,8 +19,10 @@ import type { RootStackParams } from './routes';
 export function AppNavigator(): ReactElement | null {
   const { colors, isDark, isRightToLeft } = useTheme();
   const needsOnboarding = useNeedsOnboarding();
-  const [container] = useState(createNavigationContainerRef<RootStackParams>);
-  const [appNavigation] = useState(() => createAppNavigation(container));
+  const [{ containerRef, appNavigation }] = useState(() => {
+    const container = createNavigationContainerRef<RootStackParams>();
+    return { containerRef: container, appNavigation: createAppNavigation(container) };
+  });
   const navigationTheme = useMemo(
     () => ({
       ...DefaultTheme,
@@ -39,7 +41,7 @@ export function AppNavigator(): ReactElement | null {
           <OnboardingScreen />
         ) : (
           <NavigationContainer
-            ref={container}
+            ref={containerRef}
             theme={navigationTheme}
             direction={isRightToLeft ? 'rtl' : 'ltr'}
             documentTitle={{ enabled: false }}

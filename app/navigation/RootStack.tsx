@@ -1,7 +1,7 @@
 import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
-  type NativeStackScreenProps,
+  type NativeStackNavigationProp,
 } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
@@ -38,7 +38,9 @@ const NOW_PLAYING_OPTIONS: NativeStackNavigationOptions = {
 /** iOS would push a card beneath Now Playing, so a screen that opens above it is a modal too. */
 function getPlayerScreenOptions({
   navigation,
-}: Pick<NativeStackScreenProps<RootStackParams>, 'navigation'>): NativeStackNavigationOptions {
+}: {
+  navigation: Pick<NativeStackNavigationProp<RootStackParams>, 'getState'>;
+}): NativeStackNavigationOptions {
   const isNowPlayingOpen = navigation.getState().routes.some(({ name }) => name === 'NowPlaying');
   return { presentation: isNowPlayingOpen ? 'containedModal' : 'card' };
 }
