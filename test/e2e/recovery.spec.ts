@@ -4,6 +4,7 @@ import { chooseAction, chooseRowAction, getButton, getRow, openTab } from './sup
 import { expect, test } from './support/fixtures';
 
 const SQLITE_SIGNATURE = 'SQLite format 3';
+const PAGE_SIZE_OFFSET = 16;
 const USER_VERSION_OFFSET = 60;
 
 /** Closes the app, and replaces its database file with what `editBytes` leaves of it. */
@@ -42,7 +43,8 @@ async function editDatabaseFile(page: Page, editBytes: (bytes: Buffer) => void) 
 
 /** Leaves the schema and the settings readable, so that the database still opens. */
 function damageLibraryPages(bytes: Buffer) {
-  const pageSize = bytes.readUInt16BE(16);
+  const pageSizeField = bytes.readUInt16BE(PAGE_SIZE_OFFSET);
+  const pageSize = pageSizeField === 1 ? 65_536 : pageSizeField;
   for (let offset = pageSize; offset < bytes.length; offset += pageSize) {
     const databasePage = bytes.subarray(offset, offset + pageSize);
     if (databasePage.includes('Music/Rock')) databasePage.fill(0xff);
