@@ -3,6 +3,7 @@ import 'intl-pluralrules';
 
 import { createInstance, type BackendModule, type i18n as I18n } from 'i18next';
 
+import { createNumberFormatter } from './createNumberFormatter';
 import { ENGLISH_STRINGS } from './english';
 import { FALLBACK_LANGUAGE, type Language } from './languages';
 import { TRANSLATION_LOADERS } from './translations';
@@ -31,5 +32,6 @@ export async function createI18n(language: Language): Promise<I18n> {
     interpolation: { escapeValue: false },
     react: { useSuspense: false },
   });
+  i18n.services.formatter?.add('number', createNumberFormatter());
   return i18n;
 }

@@ -1,5 +1,7 @@
 import type { TFunction } from 'i18next';
 
+import { getFormatLocale } from './languages';
+
 export interface Formatters {
   /** 1,240 */
   formatNumber: (value: number) => string;
@@ -47,7 +49,8 @@ function formatClockTime(durationMs: number): string {
 }
 
 /** Units come from the translations: Hermes has no Intl.RelativeTimeFormat or DurationFormat. */
-export function createFormatters(t: TFunction, locale: string): Formatters {
+export function createFormatters(t: TFunction, language: string): Formatters {
+  const locale = getFormatLocale(language);
   const formatNumber = createLazyFormat(
     () => new Intl.NumberFormat(locale, { maximumFractionDigits: 1 }),
   );

@@ -24,8 +24,13 @@ export const LANGUAGES = Object.keys(LANGUAGE_NAMES) as Language[];
 export const LANGUAGE_SETTINGS: readonly LanguageSetting[] = ['system', ...LANGUAGES];
 export const FALLBACK_LANGUAGE = 'en' satisfies Language;
 
-function getPrimarySubtag(languageTag: string): string {
-  return languageTag.replace(/-.*/, '');
+/** As on Android and iOS, Simplified Chinese is not a fallback for Traditional Chinese. */
+const TRADITIONAL_CHINESE_PATTERN = /^zh-(Hant|TW|HK|MO)\b/;
+
+function getLanguageCode(languageTag: string): string {
+  const languageCode = languageTag.replace(/-.*/, '');
+  // Java's legacy code for Indonesian.
+  return languageCode === 'in' ? 'id' : languageCode;
 }
 
 /** `systemLanguageTags` is in the order of the user's preference. */
@@ -34,8 +39,18 @@ export function resolveLanguage(
   systemLanguageTags: readonly string[],
 ): Language {
   if (setting !== 'system') return setting;
-  const [language] = systemLanguageTags.flatMap((tag) =>
-    LANGUAGES.filter((candidate) => getPrimarySubtag(candidate) === getPrimarySubtag(tag)),
-  );
+  const [language] = systemLanguageTags
+    .filter((tag) => !TRADITIONAL_CHINESE_PATTERN.test(tag))
+    .flatMap((tag) =>
+      LANGUAGES.filter((candidate) => getLanguageCode(candidate) === getLanguageCode(tag)),
+    );
   return language ?? FALLBACK_LANGUAGE;
+}
+
+/**
+ * The locale for Intl. The default digits of `ar` depend on the device's ICU version, so they are
+ * pinned to those of clock times, years and track numbers.
+ */
+export function getFormatLocale(language: string): string {
+  return language === 'ar' ? 'ar-u-nu-latn' : language;
 }

@@ -4,5 +4,20 @@ import type { Language } from './languages';
 
 type LoadTranslation = () => Promise<{ default: ResourceLanguage }>;
 
-/** One line per language, as in `de: () => import('./de.json')`, so that only the active one loads. */
-export const TRANSLATION_LOADERS: Partial<Record<Language, LoadTranslation>> = {};
+/** Dynamic imports, so that a language's file is evaluated only when it becomes active. */
+export const TRANSLATION_LOADERS: Partial<Record<Language, LoadTranslation>> = {
+  es: () => import('./es.json'),
+  'pt-BR': () => import('./pt-BR.json'),
+  fr: () => import('./fr.json'),
+  de: () => import('./de.json'),
+  it: () => import('./it.json'),
+  pl: () => import('./pl.json'),
+  ru: () => import('./ru.json'),
+  tr: () => import('./tr.json'),
+  id: () => import('./id.json'),
+  hi: () => import('./hi.json'),
+  ar: () => import('./ar.json'),
+  ja: () => import('./ja.json'),
+  ko: () => import('./ko.json'),
+  'zh-Hans': () => import('./zh-Hans.json'),
+};
