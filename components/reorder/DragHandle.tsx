@@ -10,6 +10,9 @@ import { createThemedStyles } from '../ui/createThemedStyles';
 import { getSliderProps } from '../ui/getSliderProps';
 import { Icon } from '../ui/Icon';
 
+/** On a slider these keys select the lowest and the highest value; in a list, the top and bottom. */
+const SLIDER_KEYS: Record<string, string> = { Home: 'End', End: 'Home' };
+
 /** A vertical slider to a keyboard and a screen reader: a higher value is nearer the top. */
 export function DragHandle({
   title,
@@ -31,6 +34,12 @@ export function DragHandle({
   return (
     <View
       {...sliderProps}
+      onKeyDown={(event) =>
+        sliderProps.onKeyDown?.({
+          key: SLIDER_KEYS[event.key] ?? event.key,
+          preventDefault: () => event.preventDefault(),
+        })
+      }
       // Not Pressable, whose press-in delay would let the list scroll first.
       onStartShouldSetResponder={() => true}
       onResponderGrant={startDrag}

@@ -63,7 +63,7 @@ export const ReorderableTrackRow = memo(function ReorderableTrackRow({
       isEnabled={rowProps.isSelected === null && !isDragged}
     >
       {isDragged && (
-        <Surface tone="surfaceHigh" isFloating radius={RADIUS.card} style={styles.card} />
+        <Surface tone="surfaceHigh" isOpaque radius={RADIUS.card} style={styles.card} />
       )}
       <TrackRow
         {...rowProps}

@@ -1,6 +1,6 @@
 import { selectionAsync } from 'expo-haptics';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   clamp,
@@ -9,7 +9,6 @@ import Animated, {
   withDelay,
   withTiming,
 } from 'react-native-reanimated';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { DURATIONS_MS } from '@/constants/tokens';
@@ -43,7 +42,7 @@ export function SwipeableRow({
   isEnabled = true,
   children,
 }: SwipeableRowProps): ReactElement {
-  const { width } = useSafeAreaFrame();
+  const { width } = useWindowDimensions();
   const endSign = useTheme().isRightToLeft ? -1 : 1;
   const [isSwiping, setIsSwiping] = useState(false);
   /** Positive toward the end edge. */
