@@ -13,17 +13,15 @@ function getAudioElement(player: ExpoAudioPlayer): HTMLAudioElement {
 }
 
 /** expo-audio drops the promise of `play`, which rejects when `pause` follows before sound starts. */
-function handleInterruptedPlay(element: HTMLAudioElement): void {
-  const play = element.play.bind(element);
-  element.play = () =>
-    play().catch((error: DOMException) => {
-      if (error.name !== 'AbortError' && element.error === null) throw error;
-    });
+function playInterruptibly(this: HTMLAudioElement): Promise<void> {
+  return HTMLAudioElement.prototype.play.call(this).catch((error: DOMException) => {
+    if (error.name !== 'AbortError' && this.error === null) throw error;
+  });
 }
 
 function attachExtension(player: ExpoAudioPlayer, eqEngine: WebAudioEqEngine): PlayerExtension {
   const element = getAudioElement(player);
-  handleInterruptedPlay(element);
+  element.play = playInterruptibly;
 
   return {
     getBufferedPositionMs() {

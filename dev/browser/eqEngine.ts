@@ -59,8 +59,13 @@ export function createWebAudioEqEngine(): WebAudioEqEngine {
       const source = context.createMediaElementSource(element);
       source.connect(preamp);
       // A context that was created before the first user gesture starts suspended.
-      element.addEventListener('play', () => void context.resume());
-      return () => source.disconnect();
+      const resumeContext = (): void => void context.resume();
+      element.addEventListener('play', resumeContext);
+      return () => {
+        // Chromium retains a source node's element for as long as the context runs.
+        element.removeEventListener('play', resumeContext);
+        source.disconnect();
+      };
     },
   };
 }

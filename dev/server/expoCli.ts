@@ -19,6 +19,8 @@ function spawnExpo(commandArguments: string[]): ChildProcess {
       EXPO_NO_TELEMETRY: '1',
       // Turns off the download of React Native DevTools and the Bonjour announcement.
       EXPO_UNSTABLE_HEADLESS: '1',
+      // Headless mode would skip the check for the web packages, and print a warning that it did.
+      EXPO_NO_WEB_SETUP: '0',
     },
   });
   process.once('exit', () => child.kill());

@@ -77,3 +77,29 @@ test('runs the app at the size of a phone beside the device panel in a wide wind
   await expect(page.getByRole('switch', { name: 'Phone call' })).not.toBeChecked();
   await expect(phone.getByRole('button', { name: /^Rock, 1 track/ })).toBeVisible();
 });
+
+test('publishes the track to the browser, and obeys its media keys', async ({
+  page,
+  music,
+  app,
+  audio,
+}) => {
+  // A headless browser receives no media key, so each handler also answers an event of its name.
+  await page.addInitScript(() => {
+    navigator.mediaSession.setActionHandler = (action, handler) =>
+      addEventListener(`media-key-${action}`, () => handler?.({ action }));
+  });
+  const pressMediaKey = (action: MediaSessionAction) =>
+    page.dispatchEvent('body', `media-key-${action}`);
+  await music.writeTracks({ [TRACK_PATH]: {}, 'Music/Rock/Two.mp3': {} });
+  await app.openScanned();
+  await page.getByRole('button', { name: 'Play', exact: true }).click();
+  await audio.expectAudible(TRACK_PATH);
+
+  await pressMediaKey('nexttrack');
+  await audio.expectAudible('Music/Rock/Two.mp3');
+  await expect.poll(() => page.evaluate(() => navigator.mediaSession.metadata?.title)).toBe('Two');
+
+  await pressMediaKey('pause');
+  await audio.expectSilence();
+});

@@ -1,4 +1,4 @@
-export interface SourceState {
+interface SourceState {
   /** A file's path relative to the music directory, or a stream's URL. */
   source: string;
   /** Not paused, not ended, not seeking and not waiting for data. */
@@ -7,7 +7,7 @@ export interface SourceState {
   positionMs: number;
 }
 
-export interface AudioSample {
+interface AudioSample {
   /** `performance.now()` in the page. */
   timeMs: number;
   /** The sources that play at a volume above 0. */

@@ -21,7 +21,7 @@ import { MusicDirectory } from './musicDirectory';
 export { expect };
 
 /** In tests, the device panel's demo stream is this tone. */
-export const DEMO_STREAM_TONE = { frequencyHz: 3000, durationMs: 9000 };
+const DEMO_STREAM_TONE = { frequencyHz: 3000, durationMs: 9000 };
 
 interface Fixtures {
   app: AppDriver;
