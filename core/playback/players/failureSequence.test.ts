@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 
+import { LOAD_DELAY_MS } from '@/test/support/fakeAudioPlayer';
 import { createTestPlayback, getTrackPath } from '@/test/support/testPlayback';
 
 async function createPlaybackWithout(names, deletedNames) {
@@ -67,6 +68,16 @@ test('a repeating file with no samples stops instead of spinning', async () => {
   expect(fixture.errorReporter.notices).toEqual(['unplayableFile']);
 });
 
+test('an end event that arrives during a seek to 0 is not a failure', async () => {
+  const { playback, playNames, advanceTime, getPlayingPlayer, errorReporter } =
+    await createTestPlayback('ab');
+  await playNames('ab');
+  playback.seekTo(0);
+  getPlayingPlayer().endSource();
+  await advanceTime(1000);
+  expect(errorReporter.notices).toEqual([]);
+});
+
 test('a track that stops advancing without an error is skipped', async () => {
   const { playNames, advanceTime, getPlayingPlayer, getVolumes, errorReporter } =
     await createTestPlayback('ab');
@@ -87,7 +98,7 @@ test('storage removed during playback keeps the position for its return', async 
     getState,
     listOutputs,
     errorReporter,
-  } = await createPlaybackWithout('abc', 'bc');
+  } = await createTestPlayback('abc');
   await playNames('abc');
   await advanceTime(20_000);
   const { positionMs } = getState();
@@ -108,6 +119,7 @@ test('playback does not go back to a failed entry that has since been removed', 
   await playNames('ab');
   getPlayingPlayer().failSource();
   playback.removeEntries([getEntryId('a')]);
+  await advanceTime(LOAD_DELAY_MS);
   getPlayingPlayer().failSource();
   await advanceTime();
   expect(getCurrentName()).toBe('b');

@@ -10,7 +10,7 @@ import { computeVolume } from '../volume';
 /**
  * The active player holds the current track. The standby player holds the next one, paused, except
  * during a crossfade, when it plays out the previous one. Every command that changes what is heard
- * first ends the crossfade, so two players never sound outside one.
+ * first ends the crossfade, so two players are never audible outside one.
  */
 export interface PlayerPair extends Pick<
   TrackPlayer,
@@ -93,11 +93,8 @@ export function createPlayerPair(
       !isCrossfading && standby.getStatus() === 'ready' ? standby.getProgress().durationMs : null,
     startTrack(trackId, positionMs) {
       endCrossfade();
-      if (
-        standby.getTrackId() === trackId &&
-        standby.getStatus() !== 'failed' &&
-        positionMs === 0
-      ) {
+      const isPreloaded = standby.getTrackId() === trackId && standby.getStatus() !== 'failed';
+      if (isPreloaded && positionMs === 0) {
         active.setPlaying(false);
         swapPlayers(1);
         // Closing the previous file takes time, so it follows the start of the next.

@@ -1,12 +1,13 @@
 import type { TrackRelinks } from '@/core/library/library';
 
 import { createFailureSequence } from './failureSequence';
+import { createPlayerPair } from './playerPair';
+import { createProgressMonitor, type ProgressMonitorDependencies } from './progressMonitor';
+import { createResumePoint } from './resumePoint';
+import type { TrackPlayerDependencies } from './trackPlayer';
 import type { CommandBuffer } from '../persistence/commandBuffer';
 import type { Playback } from '../playback';
 import type { QueueEntryId, RepeatMode } from '../playbackState';
-import { createPlayerPair } from './playerPair';
-import { createProgressMonitor, type ProgressMonitorDependencies } from './progressMonitor';
-import type { TrackPlayerDependencies } from './trackPlayer';
 import type { Direction } from '../queue/findEntry';
 import { getEntryTrackId, relinkQueue, type QueueSnapshot } from '../queue/queue';
 import { removeQueueEntries } from '../queue/queueEdits';
@@ -23,7 +24,7 @@ export interface QueuePlayer extends Pick<
 > {
   loadSnapshot(snapshot: QueueSnapshot): void;
   selectEntry(entryId: QueueEntryId): void;
-  /** Leaves the current track playing, unless `changes` hide it. */
+  /** Leaves the current track playing, unless `changes` hide it or restore the resume point. */
   updateQueue(changes: Partial<QueueModelState>): void;
   removeEntries(entryIds: ReadonlySet<QueueEntryId>): void;
   relinkTracks(relinks: TrackRelinks): void;
@@ -50,11 +51,9 @@ export function createQueuePlayer(
   );
   const players = createPlayerPair(dependencies);
   const failures = createFailureSequence(dependencies);
+  const resumePoint = createResumePoint(dependencies, model);
   const monitor = createProgressMonitor(dependencies, players, {
-    onAudioPlayed() {
-      skipDirection = 'forward';
-      failures.endSequence('skipped');
-    },
+    onAudioPlayed: resetSkipState,
     onCrossfadeDue(durationMs) {
       players.startCrossfade(durationMs);
       publishEntry(findUpcomingEntry());
@@ -81,9 +80,15 @@ export function createQueuePlayer(
     publishEntry(entryId);
   }
 
-  function selectEntry(entryId: QueueEntryId, direction: Direction = 'forward'): void {
+  /** Called when audio plays, and when the listener chooses an entry or a position. */
+  function resetSkipState(direction: Direction = 'forward'): void {
     skipDirection = direction;
     failures.endSequence('skipped');
+    resumePoint.clearPoint();
+  }
+
+  function selectEntry(entryId: QueueEntryId, direction?: Direction): void {
+    resetSkipState(direction);
     startEntry(entryId);
   }
 
@@ -93,6 +98,7 @@ export function createQueuePlayer(
     const positionMs = Math.round(
       Math.max(0, Math.min(requestedPositionMs, durationMs ?? Infinity)),
     );
+    resetSkipState();
     playbackStore.setState({ positionMs });
     players.seekTo(positionMs);
   }
@@ -104,35 +110,48 @@ export function createQueuePlayer(
     if (nextEntryId !== null) selectEntry(nextEntryId);
   }
 
+  function unloadAtResumePoint(): void {
+    failures.endSequence('stopped');
+    players.unloadTracks();
+    resumePoint.restorePoint();
+  }
+
   function skipFailedEntry(entryId: QueueEntryId): void {
-    failures.addFailure({ entryId, progress: players.getProgress() }, players.getFailure());
+    resumePoint.savePoint();
+    failures.addFailure(entryId, players.getFailure());
     const nextEntryId =
       findAdjacentEntry(skipDirection, failures.canAttempt) ??
       findAdjacentEntry('forward', failures.canAttempt);
-    if (nextEntryId !== null) return startEntry(nextEntryId);
-
-    // Going back to the first failure keeps the listener's position for when the storage returns.
-    const firstFailure = failures.endSequence('stopped');
+    if (nextEntryId === null) {
+      unloadAtResumePoint();
+      return onStop();
+    }
+    // On removed storage, a preloaded track would play its buffer and so clear the resume point.
     players.unloadTracks();
-    model.setState({ currentEntryId: firstFailure?.entryId ?? entryId }, firstFailure?.progress);
-    onStop();
+    startEntry(nextEntryId);
   }
 
   /** Returns false when no visible entry satisfies isRemaining. */
   function leaveCurrentEntry(isRemaining: EntryPredicate): boolean {
     const nextEntryId = findAdjacentEntry('forward', isRemaining);
     if (nextEntryId === null) onStop();
+    resumePoint.savePoint();
     const entryId = nextEntryId ?? findNearestEntry(isRemaining);
-    if (entryId === null) players.unloadTracks();
-    else selectEntry(entryId);
+    if (entryId === null) unloadAtResumePoint();
+    else startEntry(entryId);
     return entryId !== null;
   }
 
   function updateQueue(changes: Partial<QueueModelState>): void {
     const hadCurrentEntry = playbackStore.getState().currentEntryId !== null;
+    const previousResumeTrackId = resumePoint.getTrackId();
     model.setState(changes);
+
+    const resumeTrackId = resumePoint.getTrackId();
+    const canResume = resumeTrackId !== null && resumeTrackId !== previousResumeTrackId;
+    if (canResume) resumePoint.restorePoint();
     const hasCurrentEntry = playbackStore.getState().currentEntryId !== null;
-    if (hadCurrentEntry && hasCurrentEntry) preloadUpcomingEntry();
+    if (hadCurrentEntry && hasCurrentEntry && !canResume) preloadUpcomingEntry();
     else loadCurrentEntry();
   }
 
@@ -146,9 +165,9 @@ export function createQueuePlayer(
     monitor.sampleProgress();
     queueCommands.runCommand(() => {
       const { currentEntryId } = model.getState();
-      if (players.getStatus() === 'ended') advanceToEntry(findUpcomingEntry());
-      else if (players.getStatus() === 'failed' && currentEntryId !== null)
-        skipFailedEntry(currentEntryId);
+      const status = players.getStatus();
+      if (status === 'ended') advanceToEntry(findUpcomingEntry());
+      else if (status === 'failed' && currentEntryId !== null) skipFailedEntry(currentEntryId);
     });
   });
   playbackStore.subscribe(({ repeatMode, radio }, previous) => {
@@ -174,8 +193,7 @@ export function createQueuePlayer(
       playbackStore.setState(({ repeatMode }) => ({ repeatMode: NEXT_REPEAT_MODES[repeatMode] }));
     },
     loadSnapshot({ queue, currentEntryId, positionMs }) {
-      skipDirection = 'forward';
-      failures.endSequence('skipped');
+      resetSkipState();
       const generation = model.getState().generation + 1;
       model.setState({ queue, generation, currentEntryId }, { positionMs, durationMs: null });
       loadCurrentEntry();

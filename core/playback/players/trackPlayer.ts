@@ -120,10 +120,10 @@ export function createTrackPlayer(
     if (event.type === 'error') {
       failTrack(`code=${event.code}, message=${event.message}`);
     } else if (event.type === 'ended') {
-      getProgress();
+      // Without this check, a repeating queue of files with no samples would loop endlessly.
+      const isEmpty = pendingOperation === null && getProgress().positionMs === 0;
       pendingOperation = null;
-      // Without this, a repeating queue of files with no samples would spin.
-      if (progress.positionMs === 0) failTrack('code=NO_AUDIO');
+      if (isEmpty) failTrack('code=NO_AUDIO');
       else settleStatus('ended');
     } else if (openTrack !== null) {
       saveMissingDuration(dependencies, openTrack, player);
@@ -147,7 +147,7 @@ export function createTrackPlayer(
     relinkTrack(relinks) {
       const newTrackId = trackId === null ? undefined : relinks.get(trackId);
       if (newTrackId === undefined) return;
-      // An open file outlives its path, so a track that sounds is reloaded only if it fails.
+      // An open file outlives its path, so a playing track is reloaded only if it fails.
       if (status === 'ready' && isPlaying) trackId = newTrackId;
       else loadTrack(newTrackId, getProgress().positionMs);
     },
