@@ -2,7 +2,6 @@ import { listTrackIds } from '@/core/library/listTrackIds';
 
 import type { PlaybackDependencies } from './playbackDependencies';
 import type { QueuePlayer } from './players/queuePlayer';
-import { resolvePlayRequest } from './queue/playRequest';
 import { hasEditedEntries } from './queue/queue';
 import { insertQueueTracks } from './queue/queueEdits';
 import type { QueueModel } from './queue/queueModel';
@@ -13,7 +12,7 @@ type Dependencies = PlaybackDependencies<
 >;
 
 /**
- * Readies the local music for a stalled stream: the last queue, else a shuffle of the library.
+ * Prepares the local music for a stalled stream: the last queue, else a shuffle of the library.
  * Resolves to false when there is none.
  */
 export async function prepareFallbackQueue(
@@ -26,19 +25,19 @@ export async function prepareFallbackQueue(
 
   const origin = { type: 'library' } as const;
   const listOptions = { sortOrders: settingsStore.getState(), nowMs: scheduler.getTimeMs() };
-  const trackIds = await listTrackIds(database.session, origin, listOptions);
+  const libraryTrackIds = await listTrackIds(database.session, origin, listOptions);
+
   // During the query, the listener may have queued other music or stopped the radio.
-  if (hasQueue() || playbackStore.getState().radio.status !== 'stalled') return hasQueue();
+  if (hasQueue()) return true;
+  if (!['stalled', 'buffering'].includes(playbackStore.getState().radio.status)) return false;
 
   const { queue, shortTrackIds } = model.getState();
-  const snapshot = resolvePlayRequest({ trackIds, origin, isShuffled: true }, shortTrackIds);
-  if (snapshot === null) return false;
-  if (hasEditedEntries(queue)) {
-    // Every entry is hidden, and a replacement that the listener did not ask for has no undo.
-    const shuffledTrackIds = shuffleValues(snapshot.queue.trackIdsByEntry);
-    queuePlayer.updateQueue({ queue: insertQueueTracks(queue, shuffledTrackIds, null) });
-  } else {
-    queuePlayer.loadSnapshot(snapshot);
-  }
+  const trackIds = libraryTrackIds.filter((trackId) => !shortTrackIds.has(trackId));
+  if (trackIds.length === 0) return false;
+  // The listener did not request this change, so it keeps hidden entries and the shuffle mode.
+  const extendedQueue = insertQueueTracks(queue, shuffleValues(trackIds), null);
+  queuePlayer.updateQueue({
+    queue: { ...extendedQueue, origin, isEdited: hasEditedEntries(queue) },
+  });
   return hasQueue();
 }

@@ -205,15 +205,34 @@ describe('fallback', () => {
       'abs',
       options,
     );
-    expect(getState()).toMatchObject({ isShuffled: true, origin: { type: 'library' } });
+    expect(getState().origin).toEqual({ type: 'library' });
     expect(getQueueNames()).toMatch(/^(ab|ba)$/);
     await advanceTime(130_000);
     expect(listOutputs()).toMatchObject([{ name: getQueueNames()[0] }]);
   });
 
-  test('keeps an edited queue whose tracks are all hidden', async () => {
-    const fixture = await playStation('ab', { queuedNames: '' });
-    fixture.playback.appendTracks(fixture.toTrackIds('aa'));
+  test('its shuffle of the library neither turns shuffle on nor counts as an edit', async () => {
+    const names = 'abcdefghijklmnopqrst';
+    const { playNames, getQueueNames } = await startFallback(names, { queuedNames: '' });
+    expect(getQueueNames()).not.toBe(names);
+    expect([...getQueueNames()].sort().join('')).toBe(names);
+
+    expect(await playNames(names)).toBeNull();
+    expect(getQueueNames()).toBe(names);
+  });
+
+  test('starts when a probe succeeds while the library is being read', async () => {
+    const { networkMonitor, stream, advanceTime, getVolumes } = await playStation('a', {
+      queuedNames: '',
+    });
+    stream.isDecodable = false;
+    [false, true].forEach(networkMonitor.setConnected);
+    await advanceTime();
+    expect(getVolumes()).toEqual({ a: 1 });
+  });
+
+  test('keeps a queue whose tracks are all hidden', async () => {
+    const fixture = await playStation('ab', { queuedNames: 'aa' });
     await fixture.library.setDirectoryExcluded(getDirectoryPath('a'), true);
     await fixture.advanceTime();
     fixture.networkMonitor.setConnected(false);

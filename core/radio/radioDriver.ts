@@ -23,7 +23,7 @@ const RETRY_INTERVAL_MS = 10_000;
 export interface RadioDriver {
   dispatchEvent(event: RadioEvent): void;
   /** Starts or pauses a buffered stream. Must also be called after each state change. */
-  updateOutput(canSound: boolean): void;
+  updateOutput(canPlay: boolean): void;
   setDuckingGain(gain: number): void;
 }
 
@@ -130,8 +130,8 @@ export function createRadioDriver(
     dispatchEvent,
     setDuckingGain: (duckingGain) =>
       player.setVolume(computeVolume({ crossfadeGain: 1, duckingGain })),
-    updateOutput(canSound) {
-      const shouldPlay = canSound && state.status === 'playing';
+    updateOutput(canPlay) {
+      const shouldPlay = canPlay && state.status === 'playing';
       if (shouldPlay === isStarted) return;
       isStarted = shouldPlay;
       if (shouldPlay) player.play();

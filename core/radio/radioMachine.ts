@@ -28,7 +28,7 @@ function createState(status: ActiveState['status'], station: RadioStation): Acti
   return { status, station, bufferProgress: 0, isFallbackActive: false, isReconnecting: false };
 }
 
-/** Whether the station is meant to sound: it is buffering, playing or stalled. */
+/** Whether playback of the station is requested. */
 export function isRadioRunning({ status }: RadioMachineState): boolean {
   return status === 'buffering' || status === 'playing' || status === 'stalled';
 }
