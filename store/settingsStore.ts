@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { createCoalescedTask } from '@/core/coalescedTask';
 import type { ErrorReporter } from '@/core/errors/errorReporter';
-import { createCoalescedTask } from '@/core/playback/coalescedTask';
 import { parseSettings, type Settings } from '@/core/settings/settings';
 import type { Database } from '@/database/database';
 import { getSettingsJson, saveSettingsJson } from '@/database/settings';

@@ -9,7 +9,7 @@ import { getSourceStation } from './playbackSource';
 import { createQueuePlayer, type QueuePlayer } from './players/queuePlayer';
 import { createQueueModel, type QueueModel } from './queue/queueModel';
 
-/** The two sources of sound, and the transport that lets at most one of them play. */
+/** The two audio sources, and the transport that lets at most one of them play. */
 export interface PlaybackController {
   model: QueueModel;
   queuePlayer: QueuePlayer;
@@ -53,16 +53,18 @@ export function createPlaybackController(dependencies: PlaybackDependencies): Pl
       }),
   });
 
-  const transport = createTransport(dependencies, (status) => {
+  const transport = createTransport(dependencies, () => {
     updateOutputs();
+    // Read after updateOutputs, which pauses the transport when the queue has no visible entry.
+    const status = transport.getStatus();
     playbackStore.setState({ isPlaying: status === 'playing' || status === 'requestingFocus' });
     if (status !== 'requestingFocus') radio.dispatchEvent({ type: RADIO_EVENT_TYPES[status] });
   });
 
   function updateOutputs(): void {
-    const canSound = transport.getStatus() === 'playing';
-    queuePlayer.setPlaying(canSound && getSourceStation(playbackStore.getState()) === null);
-    radio.updateOutput(canSound);
+    const canPlay = transport.getStatus() === 'playing';
+    queuePlayer.setPlaying(canPlay && getSourceStation(playbackStore.getState()) === null);
+    radio.updateOutput(canPlay);
   }
 
   function hasSource(): boolean {

@@ -1,9 +1,9 @@
 import type { PlaybackDependencies } from '../playbackDependencies';
 
 /** `interrupted`: paused by a transient focus loss, until the focus returns. */
-export type TransportStatus = 'paused' | 'requestingFocus' | 'playing' | 'interrupted';
+type TransportStatus = 'paused' | 'requestingFocus' | 'playing' | 'interrupted';
 
-/** Decides whether any source may sound, from the listener's commands and the audio focus. */
+/** Decides whether any source may play, from the listener's commands and the audio focus. */
 export interface Transport {
   getStatus(): TransportStatus;
   requestPlay(): void;
@@ -12,7 +12,7 @@ export interface Transport {
 
 export function createTransport(
   { audioFocus, errorReporter }: PlaybackDependencies<'audioFocus' | 'errorReporter'>,
-  onChange: (status: TransportStatus) => void,
+  onChange: () => void,
 ): Transport {
   let status: TransportStatus = 'paused';
   let pendingRequest: Promise<boolean> | null = null;
@@ -20,7 +20,7 @@ export function createTransport(
   function setStatus(newStatus: TransportStatus): void {
     pendingRequest = null;
     status = newStatus;
-    onChange(status);
+    onChange();
   }
 
   function requestPause(): void {

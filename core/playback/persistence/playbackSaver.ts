@@ -1,8 +1,8 @@
+import { createCoalescedTask } from '@/core/coalescedTask';
 import type { Session } from '@/database/database';
 import { saveCursor } from '@/database/savedCursor';
 import { saveQueue } from '@/database/savedQueue';
 
-import { createCoalescedTask } from '../coalescedTask';
 import type { PlaybackDependencies } from '../playbackDependencies';
 import { getSourceStation } from '../playbackSource';
 import type { PlaybackState } from '../playbackState';
@@ -54,7 +54,7 @@ export function startPlaybackSaver(
   storedQueue: Queue | null,
 ): void {
   const timer = createTimer(scheduler);
-  let isFailing = false;
+  let reportedQueue: Queue | null = null;
   let observedState = playbackStore.getState();
 
   /** A changed queue shares the cursor's transaction, so the two always agree after a crash. */
@@ -79,11 +79,12 @@ export function startPlaybackSaver(
   const requestWrite = createCoalescedTask(async () => {
     try {
       storedQueue = await database.runTransaction([], writeState);
-      isFailing = false;
+      reportedQueue = null;
     } catch (error) {
-      // A full disk fails every periodic save. Only the first of them is reported.
-      if (isFailing) return;
-      isFailing = true;
+      // A full disk fails every periodic save, so a failure is reported once per queue change.
+      const { queue } = getSnapshot();
+      if (queue === reportedQueue) return;
+      reportedQueue = queue;
       errorReporter.logError('savePlaybackState', error);
       errorReporter.showNotice('saveFailed');
     }

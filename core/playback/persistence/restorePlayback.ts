@@ -8,6 +8,7 @@ import { getTracks } from '@/database/tracks';
 
 import type { PlaybackController } from '../playbackController';
 import type { PlaybackDependencies } from '../playbackDependencies';
+import type { QueueEntryId } from '../playbackState';
 import {
   createQueue,
   getEntryTrackId,
@@ -22,6 +23,12 @@ function parseQueue(savedQueue: SavedQueue): Queue {
   const { trackIdsByEntry, originalEntryIds, shuffledEntryIds, originJson, isEdited } = savedQueue;
   const origin = JSON.parse(originJson) as BrowsableTrackSource | null;
   return { trackIdsByEntry, originalEntryIds, shuffledEntryIds, origin, isEdited };
+}
+
+/** A launch that could not read the queue saves a valid trackId with an entryId of its own. */
+function findCursorEntry(queue: Queue, { entryId, trackId }: SavedCursor): QueueEntryId | null {
+  const hasTrack = (id: QueueEntryId | null): boolean => getEntryTrackId(queue, id) === trackId;
+  return hasTrack(entryId) ? entryId : (queue.originalEntryIds.find(hasTrack) ?? entryId);
 }
 
 /**
@@ -57,12 +64,13 @@ export async function restoreCursor(
 export async function restoreQueue(
   { database, playbackStore }: Dependencies,
   { queuePlayer, queueCommands }: PlaybackController,
-  { entryId: currentEntryId, positionMs }: SavedCursor,
+  cursor: SavedCursor,
 ): Promise<QueueSnapshot | null> {
   const savedQueue = await getSavedQueue(database.session);
   if (savedQueue === null) return null;
   const queue = parseQueue(savedQueue);
-  const snapshot = { queue, currentEntryId, positionMs };
+  const currentEntryId = findCursorEntry(queue, cursor);
+  const snapshot = { queue, currentEntryId, positionMs: cursor.positionMs };
   if (!queueCommands.isBuffering()) return snapshot;
 
   const { currentTrackId } = playbackStore.getState();

@@ -86,7 +86,7 @@ describe('restoring', () => {
   });
 
   test.each([true, false])(
-    'a missing track gives way to the next at 0 (rescanned: %s)',
+    'a missing track is skipped, and the next is loaded at 0 (rescanned: %s)',
     async (isRescanned) => {
       const fixture = await createSavedPlayback();
       fixture.storage.removePath(getTrackPath('b'));
@@ -101,7 +101,7 @@ describe('restoring', () => {
     },
   );
 
-  test('storage that mounts after the launch costs neither the track nor the position', async () => {
+  test('storage that mounts after the launch keeps the track and the position', async () => {
     const fixture = await createSavedPlayback();
     fixture.storage.movePath('internal/Music', 'internal/Unmounted');
     const restarted = await restartPlayback(fixture);
@@ -172,7 +172,8 @@ describe('restoring', () => {
     await restarted.advanceTime(6000);
     expect(restarted.getVolumes()).toEqual({ b: 1 });
     expect(restarted.errorReporter.loggedErrors).toMatchObject([{ operation: 'restorePlayback' }]);
-    expect((await restartPlayback(fixture)).getQueueNames()).toBe('abc');
+    const { getQueueNames, getCurrentName } = await restartPlayback(fixture);
+    expect([getQueueNames(), getCurrentName()]).toEqual(['abc', 'b']);
   });
 });
 
@@ -219,7 +220,7 @@ describe('saving', () => {
     expect([...outcomes]).toEqual(['abc at b', 'xa at x']);
   });
 
-  test('a full disk is reported once, and the queue is saved when there is space again', async () => {
+  test('a full disk is reported once per queue change, and the queue is saved when there is space again', async () => {
     const fixture = await createObservedPlayback('ab');
     fixture.databaseFile.failWrites();
     await fixture.playNames('ab');
@@ -228,8 +229,12 @@ describe('saving', () => {
     expect(fixture.errorReporter.notices).toEqual(['saveFailed']);
     expect(fixture.errorReporter.loggedErrors).toMatchObject([{ operation: 'savePlaybackState' }]);
 
+    fixture.playback.appendTracks(fixture.toTrackIds('a'));
+    await fixture.advanceTime(20_000);
+    expect(fixture.errorReporter.notices).toEqual(['saveFailed', 'saveFailed']);
+
     fixture.databaseFile.restoreWrites();
     await fixture.advanceTime(5000);
-    expect((await restartPlayback(fixture)).getQueueNames()).toBe('ab');
+    expect((await restartPlayback(fixture)).getQueueNames()).toBe('aba');
   });
 });

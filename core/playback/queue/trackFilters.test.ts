@@ -53,6 +53,14 @@ test('excluding the playing track advances without a notice', async () => {
   expect(errorReporter.notices).toEqual([]);
 });
 
+test('a request for tracks that have all been hidden ends paused', async () => {
+  const { library, playNames, advanceTime, getState, audioFocus } = await createTestPlayback('ab');
+  await library.setDirectoryExcluded(getDirectoryPath('a'), true);
+  await advanceTime();
+  await playNames('a');
+  expect([getState().isPlaying, audioFocus.isHeld]).toEqual([false, false]);
+});
+
 test('a wholly hidden queue returns paused at its position, also across a restart', async () => {
   const fixture = await createTestPlayback('abz');
   await fixture.playNames('ab', { startIndex: 1 });

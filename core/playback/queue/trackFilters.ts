@@ -1,7 +1,7 @@
+import { createCoalescedTask } from '@/core/coalescedTask';
 import type { TrackId } from '@/database/track';
 import { listShortTrackIds, listUnavailableTrackIds } from '@/database/tracks';
 
-import { createCoalescedTask } from '../coalescedTask';
 import type { PlaybackDependencies } from '../playbackDependencies';
 
 /** Held in memory, so that finding the next entry never waits for the database. */
