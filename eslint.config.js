@@ -85,7 +85,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['core/**', 'database/**', 'store/**', 'services/**'],
+    files: ['core/**', 'database/**', 'services/**'],
     ignores: ['services/device/**'],
     rules: { 'no-restricted-imports': ['error', { patterns: FRAMEWORK_PATTERNS }] },
   },
