@@ -16,6 +16,7 @@ test.each([
   ['İstanbul ışık', 'istanbul ISIK'],
   ['ТЁПЛЫЙ', 'тёплый'],
   ['ΟΔΟΣ', 'οδοσ'],
+  ['ΟΔΥΣΣΕΑΣ', 'Οδυσσέας'],
   ['か\u3099', 'が'],
 ])('%s normalizes like %s', (first, second) => {
   expect(normalizeText(first)).toBe(normalizeText(second));
@@ -29,8 +30,13 @@ test.each([
   expect(normalizeText(first)).not.toBe(normalizeText(second));
 });
 
-test('sort keys order numbers by value, before letters', () => {
+test('sort keys order symbols first, then numbers by value, then letters', () => {
   const expected = [
+    '(Intro)',
+    '[Untitled]',
+    '¿Qué?',
+    '“Heroes”',
+    '🎵 Loop',
     '0',
     '9',
     '010',
@@ -42,6 +48,8 @@ test('sort keys order numbers by value, before letters', () => {
     'Part 2b',
     'Part 10',
     'Part A',
+    'Йога',
+    '夜の駅',
   ];
   const keys = expected.map((text) => createSortKey(normalizeText(text)));
 

@@ -2,9 +2,15 @@
 const IRREGULAR_TEXT_PATTERN = /[^ -&(-_a-~]|^ | $| {2}/;
 const NON_ASCII_PATTERN = /[^\0-~]/;
 const APOSTROPHE_PATTERN = /['`´‘’ʼ′]/g;
-/** Marks on other scripts are kept, since they distinguish letters: й from и, が from か. */
-const LATIN_ACCENT_PATTERN = /([a-z])[\u0300-\u036f]+/g;
+/**
+ * Greek omits its accents in upper case, so there they are a matter of letter case. Marks on other
+ * scripts are kept, since they distinguish letters: й from и, が from か.
+ */
+const ACCENT_PATTERN = /([a-zα-ω])[\u0300-\u036f]+/g;
 const NUMBER_PATTERN = /0*(\d+)/g;
+const LEADING_LETTER_PATTERN = /^\p{L}/u;
+/** The last character before the digits. */
+const SYMBOL_PREFIX = '/';
 
 /** Letters that Unicode decomposition and lower-casing leave distinct from their base form. */
 const BASE_LETTERS: Readonly<Record<string, string>> = {
@@ -28,7 +34,7 @@ function foldUnicode(text: string): string {
     .toLowerCase()
     .normalize('NFD')
     .replace(VARIANT_LETTER_PATTERN, (letter) => BASE_LETTERS[letter] ?? letter)
-    .replace(LATIN_ACCENT_PATTERN, '$1')
+    .replace(ACCENT_PATTERN, '$1')
     .normalize('NFC');
 }
 
@@ -45,7 +51,17 @@ function encodeNumber(_match: string, digits: string): string {
   return `0${String.fromCharCode(0x30 + digits.length)}${digits}`;
 }
 
-/** Returns a key whose binary order is the natural order of normalizedText: `part 2`, `part 10`. */
+export function getLeadingLetter(text: string): string | null {
+  return LEADING_LETTER_PATTERN.exec(text)?.[0] ?? null;
+}
+
+/**
+ * Returns a key whose binary order is the natural order of normalizedText: `part 2`, `part 10`.
+ * Names that start with a symbol precede the numbers, wherever Unicode has the symbol: `(`, `[`, `¿`.
+ */
 export function createSortKey(normalizedText: string): string {
-  return normalizedText.replace(NUMBER_PATTERN, encodeNumber);
+  const key = normalizedText.replace(NUMBER_PATTERN, encodeNumber);
+  const initial = key.charAt(0);
+  const isInOrder = initial <= '9' || (initial >= 'a' && initial <= 'z');
+  return isInOrder || getLeadingLetter(key) !== null ? key : SYMBOL_PREFIX + key;
 }

@@ -10,6 +10,9 @@ test.each([
   ['Mira Sol (feat. Blue Harbor)', ['Mira Sol', 'Blue Harbor']],
   ['Mira Sol (feat. Echo (UK))', ['Mira Sol', 'Echo (UK)']],
   ['Mira Sol [ft. Echo]; Río', ['Mira Sol', 'Echo', 'Río']],
+  ['Mira Sol - feat. Echo', ['Mira Sol', 'Echo']],
+  ['Mira Sol (feat. Fern) & Field', ['Mira Sol', 'Fern & Field']],
+  ['Mira Sol (feat. Echo) ft. Río', ['Mira Sol', 'Echo', 'Río']],
   ['Mira Sol; MIRA SOL;', ['Mira Sol']],
   [';', []],
 ])('splits %s', (artist, expectedNames) => {

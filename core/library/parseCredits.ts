@@ -7,7 +7,7 @@ interface Credit {
 
 const BRACKETED_GUEST_PATTERN = /[([](?:feat\.|ft\.|featuring\s)((?:[^()\]]|\([^()]*\))*)[)\]]?/gi;
 /** A marker needs a name on each side, so that `Little Feat.` and `Daft. Club` stay whole. */
-const CREDIT_SEPARATOR_PATTERN = /;|,?\s(?:feat\.|ft\.|featuring\s)(?=.)/i;
+const CREDIT_SEPARATOR_PATTERN = /;|(?:,|\s[-–—])?\s(?:feat\.|ft\.|featuring\s)(?=.)/i;
 
 /** Lists the distinct artists that an artist tag credits. `,`, `&` and `/` are parts of names. */
 export function parseCredits(artist: string | null): Credit[] {
@@ -15,7 +15,7 @@ export function parseCredits(artist: string | null): Credit[] {
 
   const credits: Credit[] = [];
   for (const part of artist
-    .replace(BRACKETED_GUEST_PATTERN, ';$1;')
+    .replace(BRACKETED_GUEST_PATTERN, ';$1')
     .split(CREDIT_SEPARATOR_PATTERN)) {
     const name = part.trim();
     const artistId = getArtistId(name);
