@@ -20,6 +20,8 @@ export interface Database {
     topics: readonly DataTopic[],
     operation: (session: Session) => Promise<Result>,
   ): Promise<Result>;
+  /** Whether a transaction is queued behind the running one. */
+  hasQueuedTransaction(): boolean;
   subscribe: Subscribe<readonly DataTopic[]>;
   /** Closes the connection after the pending transactions. */
   close(): Promise<void>;
@@ -50,9 +52,11 @@ export function createDatabase(connection: SqlConnection): Database {
   });
   // Statements share one connection, so an unserialized write would join the open transaction.
   let lastTransaction: Promise<unknown> = Promise.resolve();
+  let unfinishedTransactionCount = 0;
 
   return {
     session,
+    hasQueuedTransaction: () => unfinishedTransactionCount > 1,
     subscribe: changes.subscribe,
     close: () => lastTransaction.then(() => connection.close()),
     runTransaction<Result>(
@@ -60,11 +64,15 @@ export function createDatabase(connection: SqlConnection): Database {
       operation: (session: Session) => Promise<Result>,
     ): Promise<Result> {
       const runAttempt = (): Promise<Result> => runAtomically(connection, () => operation(session));
+      unfinishedTransactionCount += 1;
       const transaction = lastTransaction
         .then(runAttempt)
         .catch(runAttempt)
-        // Also after a failure: a concurrent read may have seen rows that were then rolled back.
-        .finally(() => changes.emit(topics));
+        .finally(() => {
+          unfinishedTransactionCount -= 1;
+          // Also after a failure: a concurrent read may have seen rows that were then rolled back.
+          changes.emit(topics);
+        });
       lastTransaction = Promise.allSettled([transaction]);
       return transaction;
     },

@@ -13,6 +13,7 @@ export async function recordIncompleteScan(session: Session, scannedAtMs: number
     .onConflictDoUpdate({ target: lastScan.id, set: scan });
 }
 
-export async function markScanComplete(session: Session): Promise<void> {
-  await session.update(lastScan).set({ isComplete: true });
+/** Does nothing before the first recordIncompleteScan. */
+export async function setScanComplete(session: Session, isComplete: boolean): Promise<void> {
+  await session.update(lastScan).set({ isComplete });
 }

@@ -1,11 +1,12 @@
 import { and, eq, isNull, or, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
-import { deleteGuestCredits } from './credits';
 import type { Session } from './database';
 import { isInList, jsonEach, jsonObject, listObjects } from './jsonQueries';
+import { isTrackNotRelinked } from './reversibleRelinks';
+import { deleteTracks } from './scannedTracks';
 import { tracks, type TrackRow } from './schema/tracks';
-import type { TrackId } from './track';
+import type { TrackId, TrackMove } from './track';
 import { isTrackAvailable, listTrackIdsWhere } from './tracks';
 
 /** The properties of a track by which it is recognized at another path. */
@@ -23,7 +24,7 @@ export type TrackIdentity = Pick<
 >;
 
 /** The redundant first term selects the index of unavailable tracks. */
-const isTrackMissing = sql`${tracks.fileStatus} <> 'present' and ${tracks.fileStatus} <> 'unreadable' and ${tracks.isExcluded} = 0`;
+const isTrackMissing = sql`${tracks.fileStatus} <> 'present' and ${tracks.fileStatus} <> 'unreadable' and ${tracks.isExcluded} = 0 and ${isTrackNotRelinked}`;
 
 function sharesValueWith(column: SQLiteColumn, otherTrackCondition: SQL | undefined): SQL {
   return sql`${column} in (select ${column} from ${tracks} where ${otherTrackCondition})`;
@@ -65,11 +66,11 @@ export function listTrackIdentities(
   );
 }
 
-/** Adds the favorite, the plays and the date added of each source to its target, and deletes the source. */
-export async function mergeTracks(
-  session: Session,
-  moves: readonly (readonly [sourceId: TrackId, targetId: TrackId])[],
-): Promise<void> {
+/**
+ * Adds the favorite, the plays and the date added of each source to its target. Deletes the source
+ * unless its relink is reversible.
+ */
+export async function mergeTracks(session: Session, moves: readonly TrackMove[]): Promise<void> {
   await session
     .update(tracks)
     .set({
@@ -96,6 +97,6 @@ export async function mergeTracks(
     .where(eq(tracks.id, sql`merged.target_id`));
 
   const sourceIds = moves.map(([sourceId]) => sourceId);
-  await deleteGuestCredits(session, sourceIds);
-  await session.delete(tracks).where(isInList(tracks.id, sourceIds));
+  const isDeleted = and(isInList(tracks.id, sourceIds), isTrackNotRelinked);
+  await deleteTracks(session, await listTrackIdsWhere(session, isDeleted));
 }

@@ -3,6 +3,7 @@ import { and, count, eq, min, sql } from 'drizzle-orm';
 import type { Session } from './database';
 import { jsonObject, listObjects, listValues } from './jsonQueries';
 import { isInPlaylist } from './playlistItems';
+import { isTrackNotRelinked } from './reversibleRelinks';
 import { directories } from './schema/directories';
 import { playlistItems, type PlaylistItemId } from './schema/playlistItems';
 import { tracks } from './schema/tracks';
@@ -13,7 +14,7 @@ export type PlaylistEntry = [itemId: PlaylistItemId, trackId: TrackId];
 
 export type PlaylistTrack = Pick<Track, 'path' | 'title' | 'artist' | 'durationMs'>;
 
-export type TrackLocation = [trackId: TrackId, path: string, isAvailable: 0 | 1];
+export type TrackPathRow = [trackId: TrackId, path: string, isAvailable: 0 | 1];
 
 export interface PlaylistCounts {
   trackCount: number;
@@ -100,10 +101,14 @@ export function listArtworkTrackIds(
 }
 
 /** Every track that a playlist file can name. */
-export function listTrackLocations(session: Session): Promise<TrackLocation[]> {
-  const json = sql<TrackLocation>`json_array(${tracks.id}, ${trackPath}, ${isTrackAvailable})`;
+export function listTrackPaths(session: Session): Promise<TrackPathRow[]> {
+  const json = sql<TrackPathRow>`json_array(${tracks.id}, ${trackPath}, ${isTrackAvailable})`;
   return listObjects(
     session,
-    session.select({ json }).from(tracks).innerJoin(directories, isTrackDirectory),
+    session
+      .select({ json })
+      .from(tracks)
+      .innerJoin(directories, isTrackDirectory)
+      .where(isTrackNotRelinked),
   );
 }

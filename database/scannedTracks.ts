@@ -1,9 +1,10 @@
-import { and, ne } from 'drizzle-orm';
+import { and, eq, ne, sql } from 'drizzle-orm';
 
 import { deleteGuestCredits, insertGuestCredits } from './credits';
 import type { Session } from './database';
 import { insertRows, isInList, jsonObject, listObjects, updateRows } from './jsonQueries';
 import type { GuestCredit } from './schema/guestCredits';
+import { reversibleRelinks } from './schema/reversibleRelinks';
 import { tracks, type TrackRow } from './schema/tracks';
 import type { FileStatus, TrackId } from './track';
 import { listTrackIdsWhere } from './tracks';
@@ -39,6 +40,11 @@ export type ReadTrack = TrackDescription &
 /** What a scan compares to decide whether a file has to be read again. */
 export type FileVersion = Pick<TrackRow, 'id' | 'modifiedAtMs' | 'sizeBytes' | 'hasNumberPrefix'>;
 
+export interface StoredFile extends FileVersion, Pick<TrackRow, 'fileStatus'> {
+  /** Set for the source of a reversible relink. */
+  relinkTargetId: TrackId | null;
+}
+
 function listGuestCredits(rows: readonly (NewTrack | ReadTrack)[]): GuestCredit[] {
   return rows.flatMap(({ id, guestCredits }) =>
     guestCredits.map((credit, position) => ({ ...credit, trackId: id, position })),
@@ -48,6 +54,11 @@ function listGuestCredits(rows: readonly (NewTrack | ReadTrack)[]): GuestCredit[
 export async function insertTracks(session: Session, rows: readonly NewTrack[]): Promise<void> {
   await insertRows(session, tracks, rows);
   await insertGuestCredits(session, listGuestCredits(rows));
+}
+
+export async function deleteTracks(session: Session, trackIds: readonly TrackId[]): Promise<void> {
+  await deleteGuestCredits(session, trackIds);
+  await session.delete(tracks).where(isInList(tracks.id, trackIds));
 }
 
 export async function updateReadTracks(
@@ -100,13 +111,17 @@ export async function setTracksExcluded(
 export function listStoredFiles(
   session: Session,
   trackIds: readonly TrackId[],
-): Promise<(FileVersion & Pick<TrackRow, 'fileStatus'>)[]> {
+): Promise<StoredFile[]> {
   const { id, modifiedAtMs, sizeBytes, hasNumberPrefix, fileStatus } = tracks;
+  const relinkTargetId = sql<TrackId | null>`${reversibleRelinks.targetId}`;
   return listObjects(
     session,
     session
-      .select(jsonObject({ id, modifiedAtMs, sizeBytes, hasNumberPrefix, fileStatus }))
+      .select(
+        jsonObject({ id, modifiedAtMs, sizeBytes, hasNumberPrefix, fileStatus, relinkTargetId }),
+      )
       .from(tracks)
+      .leftJoin(reversibleRelinks, eq(reversibleRelinks.sourceId, id))
       .where(isInList(id, trackIds)),
   );
 }

@@ -1,6 +1,9 @@
 /** A 53-bit hash of the library path. */
 export type TrackId = number;
 
+/** A missing track, and the track of the same file at another path. */
+export type TrackMove = readonly [sourceId: TrackId, targetId: TrackId];
+
 export type AudioFormat = 'mp3' | 'flac' | 'aac' | 'm4a' | 'wav' | 'ogg' | 'opus' | 'other';
 
 export type ArtistSource = 'tag' | 'parsed' | 'unknown';

@@ -106,6 +106,16 @@ CREATE TABLE `radio_stations` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `radio_stations_url_unique` ON `radio_stations` (`url`);--> statement-breakpoint
+CREATE TABLE `reversible_relinks` (
+	`source_id` integer PRIMARY KEY NOT NULL,
+	`target_id` integer NOT NULL,
+	`item_ids_json` text NOT NULL,
+	`was_target_favorite` integer NOT NULL,
+	`target_last_played_at_ms` integer,
+	`target_added_at_ms` integer NOT NULL,
+	FOREIGN KEY (`source_id`) REFERENCES `tracks`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `saved_cursor` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`entry_id` integer,

@@ -11,14 +11,19 @@ import { isWithinDirectory } from '../paths';
 import type { ScanContext } from './scanContext';
 import { runTrackTransaction } from './trackTransaction';
 
+export function isDirectoryExcluded(
+  directoryPath: string,
+  excludedPaths: readonly string[],
+): boolean {
+  return excludedPaths.some((excludedPath) => isWithinDirectory(directoryPath, excludedPath));
+}
+
 export async function omitExcludedDirectories<Directory extends { path: string }>(
   session: Session,
   directories: readonly Directory[],
 ): Promise<Directory[]> {
   const excludedPaths = await listExcludedDirectoryPaths(session);
-  return directories.filter(
-    ({ path }) => !excludedPaths.some((excludedPath) => isWithinDirectory(path, excludedPath)),
-  );
+  return directories.filter(({ path }) => !isDirectoryExcluded(path, excludedPaths));
 }
 
 /** Hides or restores a subtree. What another exclusion covers stays hidden. */

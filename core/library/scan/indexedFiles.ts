@@ -66,11 +66,16 @@ function createFileNameKey(fileName: string): string {
   return `${createSortKey(normalizeText(stem))}\t${extension}`;
 }
 
-export function createNewTrack(file: IndexedFile, addedAtMs: number): NewTrack {
+export function createNewTrack(
+  file: IndexedFile,
+  addedAtMs: number,
+  isExcluded: boolean,
+): NewTrack {
   // Spreading this many fields costs more than deriving them.
   return Object.assign(interpretTags(file, null), file, {
     fileNameKey: createFileNameKey(file.fileName),
     format: getAudioFormat(file.fileName),
     addedAtMs,
+    isExcluded,
   });
 }

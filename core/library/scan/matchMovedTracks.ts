@@ -1,5 +1,5 @@
 import type { TrackIdentity } from '@/database/movedTracks';
-import type { TrackId } from '@/database/track';
+import type { TrackId, TrackMove } from '@/database/track';
 
 import { appendValue, type Multimap } from '../multimap';
 import type { TimeSlicer } from './timeSlicer';
@@ -47,7 +47,7 @@ async function findUniqueMatches(
   slicer: TimeSlicer,
   sources: readonly TrackIdentity[],
   targets: readonly TrackIdentity[],
-): Promise<[TrackId, TrackId][]> {
+): Promise<TrackMove[]> {
   if (sources.length === 0) return [];
 
   const sourcesByKey: Multimap<string, TrackIdentity> = new Map();
@@ -75,7 +75,7 @@ async function findUniqueMatches(
     }
   });
 
-  const matches: [TrackId, TrackId][] = [];
+  const matches: TrackMove[] = [];
   await slicer.forEachItem(sources, ({ id }) => {
     const targetId = targetIds.get(id) ?? null;
     if (targetId !== null && sourceIds.get(targetId) === id) matches.push([id, targetId]);
@@ -91,7 +91,7 @@ export async function matchMovedTracks(
   slicer: TimeSlicer,
   missingTracks: readonly TrackIdentity[],
   availableTracks: readonly TrackIdentity[],
-): Promise<[sourceId: TrackId, targetId: TrackId][]> {
+): Promise<TrackMove[]> {
   // A file that moved again before it was read leaves an unread track at its intermediate path.
   // Matched together, that track and the original would make each other ambiguous.
   const readTracks = missingTracks.filter((track) => !track.isTagReadPending);

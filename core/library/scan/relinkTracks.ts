@@ -7,6 +7,7 @@ import {
   type TrackIdentity,
 } from '@/database/movedTracks';
 import { relinkPlaylistItems } from '@/database/playlistItems';
+import { recordReversibleRelinks } from '@/database/reversibleRelinks';
 import { relinkSavedQueue } from '@/database/savedQueue';
 import type { TrackId } from '@/database/track';
 
@@ -15,7 +16,7 @@ import { matchMovedTracks } from './matchMovedTracks';
 import type { ScanContext } from './scanContext';
 import { runTrackTransaction } from './trackTransaction';
 
-const RELINK_TOPICS: readonly DataTopic[] = ['library', 'favorites', 'history', 'playlists'];
+export const RELINK_TOPICS: readonly DataTopic[] = ['library', 'favorites', 'history', 'playlists'];
 
 /** Transfers everything that refers to a moved or renamed file to the track at its new path. */
 export async function relinkTracks(
@@ -36,6 +37,7 @@ export async function relinkTracks(
   await runTrackTransaction(context, RELINK_TOPICS, async ({ session, changeTracks }) => {
     await relinkSavedQueue(session, relinks);
     await slicer.forEachChunk(moves, async (chunk) => {
+      await recordReversibleRelinks(session, chunk);
       await relinkPlaylistItems(session, new Map(chunk));
       await changeTracks(chunk.flat(), () => mergeTracks(session, chunk));
     });

@@ -11,6 +11,9 @@ import { createSortKey, normalizeText } from '../normalizeText';
 import { getBaseName, getParentPath, ROOT_PATH } from '../paths';
 import type { IndexedDirectory } from './changedDirectories';
 
+/** Differs from the fingerprint of any set of files. */
+const UNSYNCED_FINGERPRINT = -1;
+
 function createDirectoryRow(path: string): NewDirectory {
   const isRoot = path === ROOT_PATH;
   return {
@@ -24,8 +27,11 @@ function createDirectoryRow(path: string): NewDirectory {
   };
 }
 
-/** Stores each directory's fingerprint, creating the directory and its ancestors where they are new. */
-export async function saveDirectories(
+/**
+ * Creates the directories and their ancestors where they are new. Until saveFingerprints, every scan
+ * compares their files, since their tracks can be committed in part.
+ */
+export async function markDirectoriesUnsynced(
   session: Session,
   directories: readonly IndexedDirectory[],
 ): Promise<void> {
@@ -34,7 +40,17 @@ export async function saveDirectories(
     for (let { path } = directory; !paths.has(path); path = getParentPath(path)) paths.add(path);
   }
   await insertUnknownDirectories(session, [...paths].map(createDirectoryRow));
-  await setDirectoryFingerprints(
+  await saveFingerprints(
+    session,
+    directories.map(({ path }) => ({ path, fingerprint: UNSYNCED_FINGERPRINT })),
+  );
+}
+
+export function saveFingerprints(
+  session: Session,
+  directories: readonly Pick<IndexedDirectory, 'path' | 'fingerprint'>[],
+): Promise<void> {
+  return setDirectoryFingerprints(
     session,
     directories.map(({ path, fingerprint }) => ({ id: getDirectoryId(path), fingerprint })),
   );

@@ -1,4 +1,4 @@
-import { markScanComplete } from '@/database/lastScan';
+import { setScanComplete } from '@/database/lastScan';
 import { createEmitter } from '@/services/subscription';
 
 import type { Library, TrackRelinks } from '../library';
@@ -31,7 +31,7 @@ export function createScanner(context: ScanContext): Scanner {
 
     const relinks = await relinkTracks(context);
     if (relinks.size > 0) relinkEmitter.emit(relinks);
-    await database.runTransaction([], markScanComplete);
+    await database.runTransaction([], (session) => setScanComplete(session, true));
   }
 
   async function runRequestedScans(): Promise<void> {

@@ -1,89 +1,77 @@
 import type { DataTopic } from '@/database/database';
-import { getLastScan, recordIncompleteScan } from '@/database/lastScan';
-import {
-  listStoredFiles,
-  listStoredTrackIds,
-  setFileStatus,
-  updateChangedFiles,
-} from '@/database/scannedTracks';
-import type { TrackId } from '@/database/track';
+import { listExcludedDirectoryPaths } from '@/database/excludedDirectories';
+import { getLastScan, recordIncompleteScan, setScanComplete } from '@/database/lastScan';
+import { revertRelinks } from '@/database/reversibleRelinks';
+import { deleteTracks, updateChangedFiles } from '@/database/scannedTracks';
 
-import { getDirectoryId } from '../ids';
-import { findChangedDirectories, type IndexedDirectory } from './changedDirectories';
-import { omitExcludedDirectories } from './exclusion';
-import { createNewTrack, hasFileChanged, indexFilesById, type IndexedFile } from './indexedFiles';
-import { saveDirectories } from './saveDirectories';
+import { findChangedDirectories } from './changedDirectories';
+import { isDirectoryExcluded } from './exclusion';
+import { findFileChanges } from './fileChanges';
+import { createNewTrack, type IndexedFile } from './indexedFiles';
+import { RELINK_TOPICS } from './relinkTracks';
+import { markDirectoriesUnsynced, saveFingerprints } from './saveDirectories';
 import type { ScanContext } from './scanContext';
-import { runTrackTransaction, type TrackTransaction } from './trackTransaction';
-
-/** Marks each stored track as changed, missing or returned, according to its indexed file. */
-async function syncStoredTracks(
-  { session, changeTracks }: TrackTransaction,
-  trackIds: readonly TrackId[],
-  filesById: ReadonlyMap<TrackId, IndexedFile>,
-): Promise<void> {
-  const changedFiles: IndexedFile[] = [];
-  const missingIds: TrackId[] = [];
-  const returnedIds: TrackId[] = [];
-
-  for (const storedFile of await listStoredFiles(session, trackIds)) {
-    const file = filesById.get(storedFile.id);
-    const wasMissing = storedFile.fileStatus === 'missing';
-    if (file === undefined) {
-      if (!wasMissing) missingIds.push(storedFile.id);
-    } else {
-      if (wasMissing) returnedIds.push(storedFile.id);
-      if (hasFileChanged(file, storedFile)) changedFiles.push(file);
-    }
-  }
-
-  const changedIds = changedFiles.map(({ id }) => id);
-  await changeTracks(changedIds, () => updateChangedFiles(session, changedFiles));
-  await changeTracks(missingIds, () => setFileStatus(session, missingIds, 'missing'));
-  await changeTracks(returnedIds, () => setFileStatus(session, returnedIds, 'present'));
-}
+import { splitIntoChunks } from './timeSlicer';
+import {
+  createChangeSteps,
+  createFileStatusSteps,
+  runTrackSteps,
+  type TrackStep,
+} from './trackSteps';
+import type { TrackTransaction } from './trackTransaction';
 
 /** discoveredAtMs is null on the first scan, which dates each track by its modification time. */
-async function syncDirectories(
-  transaction: TrackTransaction,
-  directories: readonly IndexedDirectory[],
+function createInsertSteps(
+  files: readonly IndexedFile[],
   discoveredAtMs: number | null,
-): Promise<void> {
-  const { session, slicer, addTracks } = transaction;
-  const directoryIds = directories.map(({ path }) => getDirectoryId(path));
-  const unsyncedFiles = await indexFilesById(slicer, directories);
-
-  await saveDirectories(session, directories);
-  await slicer.forEachChunk(await listStoredTrackIds(session, directoryIds), async (trackIds) => {
-    await syncStoredTracks(transaction, trackIds, unsyncedFiles);
-    trackIds.forEach((trackId) => unsyncedFiles.delete(trackId));
+): TrackStep[] {
+  return splitIntoChunks(files).map((chunk) => async ({ session, addTracks }) => {
+    // An exclusion can have been committed since the files were compared.
+    const excludedPaths = await listExcludedDirectoryPaths(session);
+    await addTracks(
+      chunk.map((file) => {
+        const isExcluded = isDirectoryExcluded(file.directoryPath, excludedPaths);
+        return createNewTrack(file, discoveredAtMs ?? file.modifiedAtMs, isExcluded);
+      }),
+    );
   });
-  await slicer.forEachChunk([...unsyncedFiles.values()], (newFiles) =>
-    addTracks(newFiles.map((file) => createNewTrack(file, discoveredAtMs ?? file.modifiedAtMs))),
-  );
 }
 
-/**
- * Phase one: brings the tracks in line with the media index, without opening a file. It is a single
- * transaction, so an interrupted scan marks nothing missing. Returns the time of the scan.
- */
+/** Phase one: applies the media index to the tracks, without opening a file. Returns the time of the scan. */
 export async function syncFiles(
   context: Pick<ScanContext, 'database' | 'mediaIndex' | 'scheduler' | 'slicer'>,
 ): Promise<number> {
-  const files = await context.mediaIndex.listAudioFiles();
-  const scannedAtMs = context.scheduler.getTimeMs();
-  const changedDirectories = await findChangedDirectories(context, files);
-  const topics: DataTopic[] = changedDirectories.length > 0 ? ['library'] : [];
+  const { database, mediaIndex, scheduler, slicer } = context;
+  const files = await mediaIndex.listAudioFiles();
+  const scannedAtMs = scheduler.getTimeMs();
+  const directories = await findChangedDirectories(context, files);
+  const changes = await findFileChanges(context, directories);
+  const isFirstScan = (await getLastScan(database.session)) === null;
 
-  await runTrackTransaction(context, topics, async (transaction) => {
-    const { session, slicer } = transaction;
-    const discoveredAtMs = (await getLastScan(session)) === null ? null : scannedAtMs;
-    // An exclusion can have been committed since the directories were compared.
-    const directories = await omitExcludedDirectories(session, changedDirectories);
-    await slicer.forEachChunk(directories, (chunk) =>
-      syncDirectories(transaction, chunk, discoveredAtMs),
-    );
-    await recordIncompleteScan(session, scannedAtMs);
-  });
+  async function beginSync({ session }: TrackTransaction): Promise<void> {
+    await setScanComplete(session, false);
+    await slicer.forEachChunk(directories, (chunk) => markDirectoriesUnsynced(session, chunk));
+  }
+
+  /** One step, and the last, so that an interrupted scan marks nothing missing. */
+  async function finishSync(transaction: TrackTransaction): Promise<void> {
+    for (const runStep of createFileStatusSteps(changes.missingIds, 'missing')) {
+      await runStep(transaction);
+      await slicer.yieldIfDue();
+    }
+    await slicer.forEachChunk(directories, (chunk) => saveFingerprints(transaction.session, chunk));
+    await recordIncompleteScan(transaction.session, scannedAtMs);
+  }
+
+  const topics: DataTopic[] = directories.length > 0 ? ['library'] : [];
+  await runTrackSteps(context, changes.revertedMoves.length > 0 ? RELINK_TOPICS : topics, [
+    beginSync,
+    ...createChangeSteps(changes.replacedIds, (trackId) => trackId, deleteTracks),
+    ...createChangeSteps(changes.revertedMoves, (move) => move, revertRelinks),
+    ...createChangeSteps(changes.changedFiles, ({ id }) => id, updateChangedFiles),
+    ...createFileStatusSteps(changes.returnedIds, 'present'),
+    ...createInsertSteps(changes.newFiles, isFirstScan ? null : scannedAtMs),
+    finishSync,
+  ]);
   return scannedAtMs;
 }

@@ -1,12 +1,12 @@
 import type { PendingTrack } from '@/database/pendingTracks';
-import { setFileStatus, updateReadTracks, type ReadTrack } from '@/database/scannedTracks';
+import { updateReadTracks, type ReadTrack } from '@/database/scannedTracks';
 import type { TrackId } from '@/database/track';
 import type { AudioMetadata } from '@/services/tagReader';
 
 import { interpretTags } from '../interpretTags';
 import { checkPermission } from './permission';
 import type { ScanContext } from './scanContext';
-import { runTrackTransaction } from './trackTransaction';
+import { createChangeSteps, createFileStatusSteps, runTrackSteps } from './trackSteps';
 
 /** The outcome of the reads since the last commit. */
 export interface TagBatch {
@@ -56,15 +56,12 @@ export async function commitBatch(
   if (isMarkingFailures) context.errorReporter.logError('readMetadata', failures[0]?.error);
   if (readTracks.length === 0 && unreadableIds.length === 0) return;
 
-  await runTrackTransaction(context, ['library'], async ({ session, slicer, changeTracks }) => {
-    await slicer.forEachChunk(readTracks, (tracks) =>
-      changeTracks(
-        tracks.map(({ id }) => id),
-        () => updateReadTracks(session, tracks),
-      ),
-    );
-    await slicer.forEachChunk(unreadableIds, (trackIds) =>
-      changeTracks(trackIds, () => setFileStatus(session, trackIds, 'unreadable')),
-    );
-  });
+  await runTrackSteps(
+    context,
+    ['library'],
+    [
+      ...createChangeSteps(readTracks, ({ id }) => id, updateReadTracks),
+      ...createFileStatusSteps(unreadableIds, 'unreadable'),
+    ],
+  );
 }

@@ -20,6 +20,12 @@ export interface TimeSlicer {
   ): Promise<Result[]>;
 }
 
+export function splitIntoChunks<Item>(items: readonly Item[]): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / CHUNK_SIZE) }, (_, index) =>
+    items.slice(index * CHUNK_SIZE, (index + 1) * CHUNK_SIZE),
+  );
+}
+
 export function createTimeSlicer(scheduler: Scheduler): TimeSlicer {
   let sliceStartMs = scheduler.getTimeMs();
 
@@ -30,9 +36,9 @@ export function createTimeSlicer(scheduler: Scheduler): TimeSlicer {
       sliceStartMs = scheduler.getTimeMs();
     },
     async forEachChunk(items, handleChunk) {
-      for (let index = 0; index < items.length; index += CHUNK_SIZE) {
+      for (const chunk of splitIntoChunks(items)) {
         await slicer.yieldIfDue();
-        await handleChunk(items.slice(index, index + CHUNK_SIZE));
+        await handleChunk(chunk);
       }
     },
     forEachItem: (items, handleItem) =>

@@ -11,7 +11,7 @@ export interface TrackTransaction {
   session: Session;
   slicer: TimeSlicer;
   addTracks(newTracks: readonly NewTrack[]): Promise<void>;
-  /** Runs `write`, which updates or deletes the tracks. Does nothing without any. */
+  /** Runs `write`, which updates or deletes the tracks. */
   changeTracks(trackIds: readonly TrackId[], write: () => Promise<void>): Promise<void>;
 }
 
@@ -19,11 +19,11 @@ export interface TrackTransaction {
  * Runs a transaction that ends by recomputing the directories, albums and artists to which the changed
  * tracks belonged before or after. So every committed state is consistent, wherever a scan stops.
  */
-export function runTrackTransaction(
+export function runTrackTransaction<Result>(
   { database, slicer }: Pick<ScanContext, 'database' | 'slicer'>,
   topics: readonly DataTopic[],
-  operation: (transaction: TrackTransaction) => Promise<void>,
-): Promise<void> {
+  operation: (transaction: TrackTransaction) => Promise<Result>,
+): Promise<Result> {
   return database.runTransaction(topics, async (session) => {
     const staleIds: StaleIds = {
       directories: new Set(),
@@ -37,7 +37,7 @@ export function runTrackTransaction(
       for (const kind of AGGREGATE_KINDS) ids[kind].forEach((id) => staleIds[kind].add(id));
     }
 
-    await operation({
+    const result = await operation({
       session,
       slicer,
       async addTracks(newTracks) {
@@ -45,12 +45,12 @@ export function runTrackTransaction(
         await markAggregatesStale(newTracks.map(({ id }) => id));
       },
       async changeTracks(trackIds, write) {
-        if (trackIds.length === 0) return;
         await markAggregatesStale(trackIds);
         await write();
         await markAggregatesStale(trackIds);
       },
     });
     await refreshAggregates(session, slicer, staleIds);
+    return result;
   });
 }
