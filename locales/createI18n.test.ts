@@ -1,41 +1,79 @@
-import { expect, it, vi } from 'vitest';
+import { afterEach, expect, it, vi } from 'vitest';
 
 import { createI18n } from './createI18n';
+import { LANGUAGES } from './languages';
 import { TRANSLATION_LOADERS } from './translations';
 
-// As on Hermes for Android.
-vi.hoisted(() => delete Intl.PluralRules);
-
-vi.mock('./translations', () => {
-  const createLoader = (common) => vi.fn(async () => ({ default: { common } }));
-  return {
-    TRANSLATION_LOADERS: {
-      'pt-BR': createLoader({ back: 'Voltar' }),
-      'zh-Hans': createLoader({ back: '返回' }),
-      pl: createLoader({
-        trackCount_one: '{{count, number}} utwór',
-        trackCount_few: '{{count, number}} utwory',
-        trackCount_many: '{{count, number}} utworów',
-      }),
-    },
-  };
+// Every test here runs without the engine's Intl.PluralRules, as on Hermes.
+const BuiltInPluralRules = vi.hoisted(() => {
+  const { PluralRules } = Intl;
+  delete Intl.PluralRules;
+  return PluralRules;
 });
 
-it('loads a language when it becomes active, and falls back to English', async () => {
+afterEach(() => vi.restoreAllMocks());
+
+it('loads a language only when it becomes active', async () => {
+  const languages = Object.keys(TRANSLATION_LOADERS);
+  const loaders = languages.map((language) => vi.spyOn(TRANSLATION_LOADERS, language));
+  const listLoadedLanguages = () =>
+    languages.filter((_, index) => loaders[index].mock.calls.length > 0);
+
   const i18n = await createI18n('pt-BR');
-  expect([i18n.t('common.back'), i18n.t('common.cancel')]).toEqual(['Voltar', 'Cancel']);
-  expect(TRANSLATION_LOADERS['zh-Hans']).not.toHaveBeenCalled();
+  expect(i18n.t('common.back')).toBe('Voltar');
+  expect(listLoadedLanguages()).toEqual(['pt-BR']);
 
   await i18n.changeLanguage('zh-Hans');
   expect(i18n.t('common.back')).toBe('返回');
+  expect(listLoadedLanguages()).toEqual(['pt-BR', 'zh-Hans']);
 });
 
-it('selects plural forms without a built-in Intl.PluralRules', async () => {
-  const { t } = await createI18n('pl');
+it('falls back to English when a language fails to load', async () => {
+  vi.spyOn(TRANSLATION_LOADERS, 'de').mockRejectedValue(new Error('import failed'));
 
-  const texts = [1, 3, 5].map((count) => t('common.trackCount', { count }));
+  expect((await createI18n('de')).t('common.back')).toBe('Back');
+});
 
-  expect(texts).toEqual(['1 utwór', '3 utwory', '5 utworów']);
+it.each(LANGUAGES)('polyfills the plural rules of %s as ICU defines them', (language) => {
+  const counts = [...Array(200).keys(), 1000, 1001, 1003, 1011, 50_000, 1_000_000];
+  const selectCategories = (rules) => counts.map((count) => rules.select(count));
+
+  expect(Intl.PluralRules).not.toBe(BuiltInPluralRules);
+  expect(selectCategories(new Intl.PluralRules(language))).toEqual(
+    selectCategories(new BuiltInPluralRules(language)),
+  );
+});
+
+it.each([
+  ['en', 1240, '1,240 tracks'],
+  ['fr', 0, '0 titre'],
+  ['es', 1_000_000, '1.000.000 de pistas'],
+  ['pl', 1, '1 utwór'],
+  ['pl', 22, '22 utwory'],
+  ['pl', 12, '12 utworów'],
+  ['ru', 21, '21 трек'],
+  ['ru', 11, '11 треков'],
+  ['hi', 100_000, '1,00,000 गाने'],
+  ['ar', 2, 'مقطعان'],
+  ['ar', 3, '3 مقاطع'],
+  ['ar', 11, '11 مقطعًا'],
+  ['ar', 100, '100 مقطع'],
+  ['ar', 1240, '1,240 مقطعًا'],
+  ['ja', 1, '1曲'],
+])('counts tracks in %s: %i', async (language, count, expectedText) => {
+  const { t } = await createI18n(language);
+
+  expect(t('common.trackCount', { count })).toBe(expectedText);
+});
+
+it.each([
+  ['en', 'Buffering 40%'],
+  ['de', 'Puffern 40\u00a0%'],
+  ['tr', 'Yükleniyor %40'],
+])('formats a percentage in %s', async (language, expectedText) => {
+  const { t } = await createI18n(language);
+
+  expect(t('radio.status.buffering', { progress: 0.4 })).toBe(expectedText);
 });
 
 it.each(['AC/DC & <b>', '$t(common.back)', '{{name}}', "$& $'"])(
