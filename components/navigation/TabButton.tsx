@@ -6,6 +6,7 @@ import { PressableSurface } from '@/components/ui/PressableSurface';
 import { Surface } from '@/components/ui/Surface';
 import { Text } from '@/components/ui/Text';
 import { MAX_BAR_FONT_SCALE, RADIUS, SPACING } from '@/constants/tokens';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 
 interface TabButtonProps {
   icon: IconName;
@@ -15,6 +16,8 @@ interface TabButtonProps {
 }
 
 export function TabButton({ icon, label, isSelected, onPress }: TabButtonProps): ReactElement {
+  const isNarrow = useIsNarrow();
+
   return (
     <PressableSurface
       role="tab"
@@ -37,6 +40,7 @@ export function TabButton({ icon, label, isSelected, onPress }: TabButtonProps):
         numberOfLines={1}
         adjustsFontSizeToFit
         maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={isNarrow && styles.condensedLabel}
       >
         {label}
       </Text>
@@ -54,4 +58,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  // Fits six full-width characters in a fifth of 320 points.
+  condensedLabel: { fontSize: 11, letterSpacing: -0.4 },
 });

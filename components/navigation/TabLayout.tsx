@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Surface } from '@/components/ui/Surface';
-import { RADIUS, SPACING } from '@/constants/tokens';
+import { RADIUS, SIZES, SPACING } from '@/constants/tokens';
 import { useAppNavigation } from '@/contexts/AppNavigationContext';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 
@@ -55,6 +55,7 @@ export function TabLayout({ title, header, children }: TabLayoutProps): ReactEle
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  title: { marginStart: SPACING.md - SPACING.xs },
+  // A long translation may extend into the search button's padding.
+  title: { marginStart: SPACING.md - SPACING.xs, marginEnd: (SIZES.icon - SIZES.touchTarget) / 2 },
   buttonGroup: { flexDirection: 'row', marginEnd: SPACING.sm },
 });
