@@ -14,7 +14,7 @@ import type { BrowsableTrackSource } from '@/core/library/trackSource';
 import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useScrollLabel } from '@/hooks/useScrollLabel';
 import { useSetting } from '@/hooks/useStores';
-import { useTrackIds } from '@/hooks/useTrackIds';
+import { usePrefetchTrackOrder, useTrackIds } from '@/hooks/useTrackIds';
 import { useTrackList } from '@/hooks/useTrackList';
 
 const LIBRARY_SOURCE: BrowsableTrackSource = { type: 'library' };
@@ -25,6 +25,7 @@ export function TracksScreen(): ReactElement {
   const [sortOrder] = useSetting('trackSort');
   const trackIds = useTrackIds(LIBRARY_SOURCE);
   const trackList = useTrackList({ origin: LIBRARY_SOURCE, trackIds });
+  const prefetchOrder = usePrefetchTrackOrder();
   const getScrollLabel = useScrollLabel('track', sortOrder.field);
 
   return (
@@ -34,7 +35,7 @@ export function TracksScreen(): ReactElement {
     >
       <LibraryGate isEmpty={trackIds?.length === 0}>
         <ListToolbar leading={<PlayButtons trackSource={LIBRARY_SOURCE} isCompact={isNarrow} />}>
-          <SortButton settingKey="trackSort" />
+          <SortButton settingKey="trackSort" prefetchOrder={prefetchOrder} />
         </ListToolbar>
         <ScanProgress />
         {trackIds && (

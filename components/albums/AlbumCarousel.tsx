@@ -3,6 +3,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import { DETAIL_ARTWORK_SIZE } from '@/components/library/DetailHeader';
 import { SPACING } from '@/constants/tokens';
+import { useTheme } from '@/contexts/ThemeContext';
 
 import { AlbumTile } from './AlbumTile';
 
@@ -13,6 +14,8 @@ interface AlbumCarouselProps {
 const CELL_PADDING = 6;
 
 export function AlbumCarousel({ albumIds }: AlbumCarouselProps): ReactElement {
+  const { isRightToLeft } = useTheme();
+
   return (
     <FlatList
       horizontal
@@ -23,6 +26,8 @@ export function AlbumCarousel({ albumIds }: AlbumCarouselProps): ReactElement {
           <AlbumTile albumId={albumId} width={DETAIL_ARTWORK_SIZE} caption="year" />
         </View>
       )}
+      // FlatList mirrors its offsets by I18nManager, which does not follow the app's language.
+      initialNumToRender={isRightToLeft ? albumIds.length : undefined}
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={styles.content}
     />

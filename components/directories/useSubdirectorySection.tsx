@@ -1,11 +1,13 @@
 import { useMemo } from 'react';
 
 import type { ListSection } from '@/components/list/listSection';
+import { useFormatters } from '@/contexts/FormattersContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { DirectoryListing } from '@/core/library/directoryListing';
 import { getInitial } from '@/core/library/getInitial';
 import { isWithinDirectory, ROOT_PATH } from '@/core/library/paths';
 import { useCurrentTrackPath } from '@/hooks/useCurrentTrackPath';
+import { useSetting } from '@/hooks/useStores';
 
 import { DirectoryRow } from './DirectoryRow';
 
@@ -14,6 +16,8 @@ export function useSubdirectorySection({
   subdirectories,
 }: DirectoryListing): ListSection<string> {
   const { rowHeight } = useTheme();
+  const { formatMonth } = useFormatters();
+  const [sortOrder] = useSetting('directorySort');
   const currentTrackPath = useCurrentTrackPath();
   const paths = useMemo(() => subdirectories.map(({ path }) => path), [subdirectories]);
   const prefixLength = directoryPath === ROOT_PATH ? 0 : directoryPath.length + 1;
@@ -22,7 +26,12 @@ export function useSubdirectorySection({
     key: 'subdirectories',
     itemKeys: paths,
     rowHeight,
-    getScrollLabel: (path) => getInitial(path.slice(prefixLength)),
+    getScrollLabel: (path, index) => {
+      const subdirectory = subdirectories[index];
+      return subdirectory && sortOrder.field === 'dateAdded'
+        ? formatMonth(subdirectory.addedAtMs)
+        : getInitial(path.slice(prefixLength));
+    },
     renderItem: (path, index) => {
       const subdirectory = subdirectories[index];
       return (

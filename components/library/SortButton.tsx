@@ -10,18 +10,20 @@ import { MAX_BAR_FONT_SCALE, RADIUS, SIZES, SPACING } from '@/constants/tokens';
 import { useOverlay } from '@/contexts/OverlayContext';
 import { useSetting } from '@/hooks/useStores';
 
-import { SortSheet } from './SortSheet';
+import { SortSheet, type SortSheetProps } from './SortSheet';
 
-interface SortButtonProps {
-  settingKey: SortSettingKey;
+interface SortButtonProps<Key extends SortSettingKey> extends Omit<SortSheetProps<Key>, 'onClose'> {
   /** Replaces the name of the current sort field. */
   fieldLabel?: string;
 }
 
-export function SortButton({ settingKey, fieldLabel }: SortButtonProps): ReactElement {
+export function SortButton<Key extends SortSettingKey>({
+  fieldLabel,
+  ...sheetProps
+}: SortButtonProps<Key>): ReactElement {
   const { t } = useTranslation();
   const { showOverlay } = useOverlay();
-  const [{ field, direction }] = useSetting(settingKey);
+  const [{ field, direction }] = useSetting<SortSettingKey>(sheetProps.settingKey);
   const label = fieldLabel ?? t(`sort.fields.${field}`);
 
   return (
@@ -29,7 +31,7 @@ export function SortButton({ settingKey, fieldLabel }: SortButtonProps): ReactEl
       aria-label={t('sort.current', { field: label, direction: t(`sort.${direction}`) })}
       radius={RADIUS.full}
       verticalInset={SPACING.xs}
-      onPress={() => showOverlay((close) => <SortSheet settingKey={settingKey} onClose={close} />)}
+      onPress={() => showOverlay((close) => <SortSheet {...sheetProps} onClose={close} />)}
       style={styles.button}
     >
       <Text variant="label" color="onSurfaceVariant" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>

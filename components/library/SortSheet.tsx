@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { Chip } from '@/components/ui/Chip';
 import { ChoiceSheet } from '@/components/ui/ChoiceSheet';
@@ -9,43 +10,54 @@ import {
   SORT_FIELDS,
   type SortField,
   type SortOrder,
+  type SortOrders,
   type SortSettingKey,
 } from '@/constants/sortOrders';
 import { SPACING } from '@/constants/tokens';
 import { useRuntime } from '@/contexts/RuntimeContext';
-import { useSetting } from '@/hooks/useStores';
 
-interface SortSheetProps {
-  settingKey: SortSettingKey;
+export interface SortSheetProps<Key extends SortSettingKey> {
+  settingKey: Key;
+  /** Called when an option is touched, so that a long list can be read before the tap ends. */
+  prefetchOrder?: (sortOrder: SortOrder<Key>) => void;
   onClose: () => void;
 }
 
-type AnySortField = SortField<SortSettingKey>;
-
 /** Fields that are chosen to see the newest or the largest first. */
-const DESCENDING_FIELDS: readonly AnySortField[] = ['dateAdded', 'year', 'trackCount'];
+const DESCENDING_FIELDS: readonly SortField<SortSettingKey>[] = ['dateAdded', 'year', 'trackCount'];
 
-export function SortSheet({ settingKey, onClose }: SortSheetProps): ReactElement {
+export function SortSheet<Key extends SortSettingKey>({
+  settingKey,
+  prefetchOrder,
+  onClose,
+}: SortSheetProps<Key>): ReactElement {
   const { t } = useTranslation();
   const { settingsStore } = useRuntime();
-  const [sortOrder] = useSetting(settingKey);
-  const fields: readonly AnySortField[] = SORT_FIELDS[settingKey];
+  const sortOrder: SortOrder<Key> = useStore(
+    settingsStore,
+    (orders: SortOrders) => orders[settingKey],
+  );
+  const fields: readonly SortField<Key>[] = SORT_FIELDS[settingKey];
 
-  function setSortOrder(nextOrder: SortOrder<SortSettingKey>): void {
+  function setSortOrder(nextOrder: SortOrder<Key>): void {
     settingsStore.setState({ [settingKey]: nextOrder });
   }
 
-  function selectField(field: AnySortField): void {
-    const direction = DESCENDING_FIELDS.includes(field) ? 'descending' : 'ascending';
-    if (field !== sortOrder.field) setSortOrder({ field, direction });
+  function getFieldOrder(field: SortField<Key>): SortOrder<Key> {
+    if (field === sortOrder.field) return sortOrder;
+    return { field, direction: DESCENDING_FIELDS.includes(field) ? 'descending' : 'ascending' };
   }
 
   return (
     <ChoiceSheet
       title={t('sort.title')}
-      choices={fields.map((field) => ({ value: field, title: t(`sort.fields.${field}`) }))}
+      choices={fields.map((field) => ({
+        value: field,
+        title: t(`sort.fields.${field as SortField<SortSettingKey>}`),
+        onPressIn: () => prefetchOrder?.(getFieldOrder(field)),
+      }))}
       selectedValue={sortOrder.field}
-      onSelect={selectField}
+      onSelect={(field) => setSortOrder(getFieldOrder(field))}
       onClose={onClose}
       footer={
         <View role="radiogroup" aria-label={t('sort.order')} style={styles.directions}>
@@ -54,9 +66,10 @@ export function SortSheet({ settingKey, onClose }: SortSheetProps): ReactElement
               key={direction}
               label={t(`sort.${direction}`)}
               isSelected={direction === sortOrder.direction}
+              onPressIn={() => prefetchOrder?.({ ...sortOrder, direction })}
               onPress={() => {
                 onClose();
-                setSortOrder({ field: sortOrder.field, direction });
+                setSortOrder({ ...sortOrder, direction });
               }}
             />
           ))}

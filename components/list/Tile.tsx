@@ -1,11 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { RADIUS, SPACING, TYPOGRAPHY } from '@/constants/tokens';
-
 import { joinDetails } from '@/components/library/joinDetails';
 import { PressableSurface } from '@/components/ui/PressableSurface';
 import { Text } from '@/components/ui/Text';
+import { RADIUS, SPACING, TYPOGRAPHY } from '@/constants/tokens';
 
 interface TileProps {
   title: string;

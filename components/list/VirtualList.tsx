@@ -110,7 +110,9 @@ function getScrollLabel(layout: ListLayout, offset: number): ScrollLabel {
   const row = findRowAtOffset(layout, offset);
   const itemKey = row?.section.itemKeys[row.firstItemIndex];
   if (row === null || itemKey === undefined) return '';
-  return row.section.getScrollLabel?.(itemKey) ?? String(row.firstItemIndex + 1);
+  return (
+    row.section.getScrollLabel?.(itemKey, row.firstItemIndex) ?? String(row.firstItemIndex + 1)
+  );
 }
 
 const styles = StyleSheet.create({

@@ -19,5 +19,5 @@ export interface ListSection<Key extends ItemKey = ItemKey> {
   columnCount?: number;
   renderItem(itemKey: Key, index: number): ReactNode;
   /** The text of the fast-scroll bubble. Omitted: the item's position in the section. */
-  getScrollLabel?(itemKey: Key): ScrollLabel;
+  getScrollLabel?(itemKey: Key, index: number): ScrollLabel;
 }

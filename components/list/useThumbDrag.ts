@@ -40,7 +40,9 @@ export function useThumbDrag({ travelHeight, progress, onDrag }: ThumbDragOption
         .runOnJS(true)
         .minDistance(0)
         .onBegin(handleBegin)
+        .onStart(handleMove)
         .onUpdate(handleMove)
+        .onEnd(handleMove)
         .onFinalize(() => setIsDragging(false)),
     [handleBegin, handleMove],
   );

@@ -9,6 +9,7 @@ import { useFormatters } from '@/contexts/FormattersContext';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { splitFileName } from '@/core/library/paths';
 import type { Track } from '@/database/track';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useTrack } from '@/hooks/useTrack';
 
 interface TrackDetailsSheetProps {
@@ -61,14 +62,15 @@ interface FieldProps {
 }
 
 function Field({ label, value }: FieldProps): ReactElement | null {
+  const hasColumns = !useIsNarrow();
   if (value === null) return null;
 
   return (
-    <View accessible style={styles.field}>
-      <Text variant="secondary" style={styles.label}>
+    <View accessible style={[styles.field, hasColumns && styles.columns]}>
+      <Text variant="secondary" style={hasColumns && styles.label}>
         {label}
       </Text>
-      <Text selectable style={styles.value}>
+      <Text selectable style={hasColumns && styles.value}>
         {value}
       </Text>
     </View>
@@ -76,13 +78,8 @@ function Field({ label, value }: FieldProps): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  field: {
-    flexDirection: 'row',
-    alignItems: 'baseline',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
-  },
+  field: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  columns: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.md },
   label: { flex: 1 },
   value: { flex: 2 },
 });

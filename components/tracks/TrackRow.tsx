@@ -11,6 +11,7 @@ import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { useFormatters } from '@/contexts/FormattersContext';
 import { useOverlay } from '@/contexts/OverlayContext';
+import { useTheme } from '@/contexts/ThemeContext';
 import type { Track, TrackId } from '@/database/track';
 import { usePlaybackState } from '@/hooks/useStores';
 import { useTrack } from '@/hooks/useTrack';
@@ -41,6 +42,8 @@ interface TrackRowProps
   trailing?: ReactNode;
 }
 
+const LARGE_FONT_SCALE = 1.5;
+
 /** A row that a fast scroll passes before its track has loaded costs one query and one view. */
 export const TrackRow = memo(function TrackRow({
   trackId,
@@ -70,6 +73,7 @@ function LoadedTrackRow({
   const { t } = useTranslation();
   const { formatClockTime } = useFormatters();
   const { showOverlay } = useOverlay();
+  const { fontScale } = useTheme();
   const isCurrent = usePlaybackState(
     (state) => isCurrentEntry ?? state.currentTrackId === track.id,
   );
@@ -80,6 +84,7 @@ function LoadedTrackRow({
     !omitsAlbum && track.album,
   ]);
   const duration = track.durationMs !== null && formatClockTime(track.durationMs);
+  const hasRoomForDuration = !trailing && fontScale < LARGE_FONT_SCALE;
   const toggleSelection = (): void => onToggleSelection(index);
 
   const showActions = (): void =>
@@ -96,7 +101,7 @@ function LoadedTrackRow({
     isSelected === null
       ? {
           onPress: () => onPlay(index),
-          detail: !trailing && (
+          detail: hasRoomForDuration && (
             <Text variant="secondary" isTabular>
               {duration}
             </Text>

@@ -5,7 +5,7 @@ import type { ListRowProps } from './ListRow';
 import { MenuRow } from './MenuRow';
 import { Sheet, type SheetProps } from './Sheet';
 
-interface Choice<Value> extends Pick<ListRowProps, 'title' | 'subtitle' | 'detail'> {
+interface Choice<Value> extends Pick<ListRowProps, 'title' | 'subtitle' | 'detail' | 'onPressIn'> {
   value: Value;
 }
 
