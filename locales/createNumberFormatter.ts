@@ -7,8 +7,8 @@ type FormatNumber = (
 ) => string;
 
 /**
- * Formats `{{value, number}}`. i18next's own formatter keys its cache by the string's other values,
- * so it constructs and retains an Intl.NumberFormat for each distinct name or duration.
+ * Formats `{{value, number}}`. i18next's own formatter keys its cache by the interpolated values,
+ * so it constructs and retains an Intl.NumberFormat for each distinct count or duration.
  */
 export function createNumberFormatter(): FormatNumber {
   const numberFormats = new Map<string, Intl.NumberFormat>();

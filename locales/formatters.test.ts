@@ -48,9 +48,21 @@ it.each([
   expect(formatters.formatElapsedTime(elapsedMs)).toBe(expectedText);
 });
 
-it('formats numbers and dates in the given locale', () => {
-  const { formatNumber, formatDate } = createFormatters(t, 'de');
+it.each([
+  ['de', ['1.240,5', '5. Mai 2024', '1 Std. 12 Min.', '8,4 MB', 'vor 2 Tagen']],
+  ['fr', ['1 240,5', '5 mai 2024', '1 h 12 min', '8,4 Mo', 'il y a 2 jours']],
+  ['ar', ['1,240.5', '5 مايو 2024', '1 س 12 د', '8.4 ميغابايت', 'قبل يومين']],
+  ['ja', ['1,240.5', '2024年5月5日', '1時間12分', '8.4 MB', '2日前']],
+])('formats numbers, dates and units in %s', async (language, expectedTexts) => {
+  const localized = createFormatters((await createI18n(language)).t, language);
 
-  expect(formatNumber(1240.5)).toBe('1.240,5');
-  expect(formatDate(new Date(2024, 4, 5).getTime())).toBe('5. Mai 2024');
+  const texts = [
+    localized.formatNumber(1240.5),
+    localized.formatDate(new Date(2024, 4, 5).getTime()),
+    localized.formatTotalDuration(72 * MINUTE_MS),
+    localized.formatBytes(8_808_038),
+    localized.formatElapsedTime(49 * HOUR_MS),
+  ];
+
+  expect(texts.map((text) => text.replace(/\s/g, ' '))).toEqual(expectedTexts);
 });
