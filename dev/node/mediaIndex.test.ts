@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, expect, test, vi } from 'vitest';
 
 import { createNodeMediaIndex } from './mediaIndex';
 
@@ -25,11 +25,13 @@ test('lists audio files with their library path, size and modification time', as
   ]);
 });
 
-test('follows no symbolic link, so a cycle terminates', async () => {
+test('follows no symbolic link, and prints one warning for all of them', async () => {
+  using warn = vi.spyOn(console, 'warn').mockReturnValue();
   symlinkSync(musicDirectory, join(musicDirectory, 'Rock #1/cycle'));
   symlinkSync('absent.mp3', join(musicDirectory, 'dangling.mp3'));
 
   expect(await createNodeMediaIndex(musicDirectory).listAudioFiles()).toHaveLength(1);
+  expect(warn).toHaveBeenCalledExactlyOnceWith(expect.stringMatching(/count=2, .*dangling\.mp3/));
 });
 
 test('rejects instead of listing nothing when the music directory is absent', async () => {

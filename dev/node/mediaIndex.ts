@@ -1,32 +1,66 @@
-import { readdirSync, statSync, type Dirent } from 'node:fs';
+import { opendirSync, readdirSync, statSync, type Dirent } from 'node:fs';
 import { resolve } from 'node:path';
 import { pathToFileURL } from 'node:url';
 
-import { walkAudioFiles, type DirectoryEntry } from '@/services/files/directoryWalk';
+import {
+  walkAudioFiles,
+  type DirectoryEntry,
+  type FileStats,
+} from '@/services/files/directoryWalk';
 import { findCoverFileName } from '@/services/files/fileNames';
 import { INTERNAL_VOLUME_ID, type MediaIndex } from '@/services/mediaIndex';
 
-/** A subdirectory that was deleted during the walk, or that belongs to another user (lost+found). */
-const SKIPPED_ERROR_CODES = ['ENOENT', 'ENOTDIR', 'EACCES', 'EPERM'];
+/** An entry was deleted during the walk, has a name that is not UTF-8, or is another user's. */
+const UNREADABLE_ERROR_CODES = ['ENOENT', 'ENOTDIR', 'EACCES', 'EPERM'];
 
-/** Omits symbolic links, which can leave the tree or form a cycle, and pipes and devices. */
-function readDirectory(directory: string): Dirent[] {
-  const entries = readdirSync(directory, { withFileTypes: true });
-  return entries.filter((entry) => entry.isFile() || entry.isDirectory());
-}
-
-function readSubdirectory(directory: string): Dirent[] {
+function readIfPossible<Result>(read: (path: string) => Result, systemPath: string): Result | null {
   try {
-    return readDirectory(directory);
+    return read(systemPath);
   } catch (error) {
-    if (SKIPPED_ERROR_CODES.includes(String((error as NodeJS.ErrnoException).code))) return [];
+    if (UNREADABLE_ERROR_CODES.includes(String((error as NodeJS.ErrnoException).code))) return null;
     throw error;
   }
 }
 
+function readDirectory(directory: string): Dirent[] {
+  return readdirSync(directory, { withFileTypes: true });
+}
+
+function readFileStats(filePath: string): FileStats {
+  const { mtimeMs, size } = statSync(filePath);
+  return { modifiedAtMs: mtimeMs, sizeBytes: size };
+}
+
 export function findCoverInDirectory(directory: string): string | null {
-  const files = readSubdirectory(directory).filter((entry) => entry.isFile());
+  const files = readIfPossible(readDirectory, directory)?.filter((entry) => entry.isFile()) ?? [];
   return findCoverFileName(files.map(({ name }) => name));
+}
+
+/** Omits symbolic links, which can leave the tree or form a cycle, and pipes and devices. */
+function listDirectory(directory: string, skippedPaths: string[]): DirectoryEntry[] {
+  const entries = readIfPossible(readDirectory, directory);
+  if (entries === null) skippedPaths.push(directory);
+
+  return (entries ?? []).flatMap((entry) => {
+    const systemPath = `${directory}/${entry.name}`;
+    if (entry.isSymbolicLink()) skippedPaths.push(systemPath);
+    if (!entry.isFile() && !entry.isDirectory()) return [];
+    return {
+      name: entry.name,
+      isDirectory: entry.isDirectory(),
+      readStats() {
+        const stats = readIfPossible(readFileStats, systemPath);
+        if (stats === null) skippedPaths.push(systemPath);
+        return stats;
+      },
+    };
+  });
+}
+
+function reportSkippedPaths(skippedPaths: string[]): void {
+  if (skippedPaths.length === 0) return;
+  const detail = `count=${skippedPaths.length}, firstPath=${JSON.stringify(skippedPaths[0])}`;
+  console.warn(`Skipped symbolic links, unreadable entries or non-UTF-8 names: ${detail}`);
 }
 
 /** Indexes `musicDirectory` as the internal volume. Synchronous calls are the faster ones here. */
@@ -36,24 +70,20 @@ export function createNodeMediaIndex(musicDirectory: string): MediaIndex {
     rootDirectory + path.slice(INTERNAL_VOLUME_ID.length);
   const getFileUri = (path: string): string => pathToFileURL(getSystemPath(path)).href;
 
-  function listDirectory(directoryPath: string): DirectoryEntry[] {
-    const directory = getSystemPath(directoryPath);
-    const readEntries = directory === rootDirectory ? readDirectory : readSubdirectory;
-    return readEntries(directory).map((entry) => ({
-      name: entry.name,
-      isDirectory: entry.isDirectory(),
-      readStats() {
-        const stats = statSync(`${directory}/${entry.name}`, { throwIfNoEntry: false });
-        return stats ? { modifiedAtMs: stats.mtimeMs, sizeBytes: stats.size } : null;
-      },
-    }));
-  }
-
   return {
     getPermissionStatus: async () => 'granted',
     requestPermission: async () => 'granted',
     openSystemSettings: async () => undefined,
-    listAudioFiles: () => walkAudioFiles(INTERNAL_VOLUME_ID, listDirectory),
+    async listAudioFiles() {
+      // An unreadable root fails the scan, since an empty list would mark every track missing.
+      opendirSync(rootDirectory).closeSync();
+      const skippedPaths: string[] = [];
+      const mediaFiles = await walkAudioFiles(INTERNAL_VOLUME_ID, (directoryPath) =>
+        listDirectory(getSystemPath(directoryPath), skippedPaths),
+      );
+      reportSkippedPaths(skippedPaths);
+      return mediaFiles;
+    },
     async findCoverUri(directoryPath) {
       const fileName = findCoverInDirectory(getSystemPath(directoryPath));
       return fileName === null ? null : getFileUri(`${directoryPath}/${fileName}`);

@@ -5,7 +5,7 @@ import { get } from 'node:http';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 
-import { beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 
 import { createExportFrontend } from './frontend';
 import type { LoopbackServer } from './loopbackServer';
@@ -163,6 +163,7 @@ describe('tree boundary', () => {
   });
 
   test('discloses no name behind a symbolic link', async () => {
+    vi.spyOn(console, 'warn').mockReturnValueOnce();
     expect(await listPaths()).toEqual(['internal/Rock/a.mp3']);
     expect(await (await fetchRoute(getPathUrl(ROUTES.cover, 'internal/linked'))).json()).toBeNull();
   });
