@@ -72,6 +72,12 @@ describe('tag values', () => {
     });
   });
 
+  test('joins the values of the album artist field', async () => {
+    const tags = await readTextFrames({ TPE2: 'Fern\0Field' });
+
+    expect(tags.albumArtist).toBe('Fern; Field');
+  });
+
   test('prefers the artist field to the ARTISTS field', async () => {
     const tags = await readTextFrames({ TPE1: 'Fern & Field', TXXX: 'ARTISTS\0Fern\0Field' });
 

@@ -5,6 +5,7 @@ import type { AudioTags, EmbeddedImage } from '../tagReader';
 const MAX_YEAR = 9999;
 /** The artist field of ID3v2.2, ID3v2.3 and later, Vorbis comments and APE, MP4, RIFF and ASF. */
 const ARTIST_TAG_ID_PATTERN = /^(TP1|TPE1|ARTIST|©ART|IART|AUTHOR)$/i;
+const ALBUM_ARTIST_TAG_ID_PATTERN = /^(TP2|TPE2|ALBUM ?ARTIST|aART|WM\/AlbumArtist)$/i;
 
 function cleanText(value: unknown): string | null {
   return (typeof value === 'string' && value.trim()) || null;
@@ -16,23 +17,34 @@ function cleanInteger(value: unknown, max = Number.MAX_SAFE_INTEGER): number | n
 }
 
 /**
- * `common.artist` holds only the field's first value, and `common.artists` prefers MusicBrainz's
- * separate ARTISTS field, which is not the artist as tagged.
+ * Lists the values of the field that starts with firstValue. `common.artist` holds only that value,
+ * and `common.artists` prefers MusicBrainz's separate ARTISTS field, which is not the artist as tagged.
  */
-function listArtistValues({ common, native }: IAudioMetadata): unknown[] {
-  const valuesByTagType = Object.values(native).map((tags) =>
-    tags.filter((tag) => ARTIST_TAG_ID_PATTERN.test(tag.id)).map((tag) => tag.value),
-  );
-  return valuesByTagType.find((values) => values.includes(common.artist)) ?? common.artists ?? [];
+function listFieldValues(
+  { native }: IAudioMetadata,
+  tagIdPattern: RegExp,
+  firstValue: unknown,
+): unknown[] | null {
+  for (const tags of Object.values(native)) {
+    const firstTag = tags.find(({ id, value }) => value === firstValue && tagIdPattern.test(id));
+    if (firstTag) return tags.filter(({ id }) => id === firstTag.id).map(({ value }) => value);
+  }
+  return null;
+}
+
+function cleanNames(values: readonly unknown[] = []): string[] {
+  return [...new Set(values.flatMap((value) => cleanText(value) ?? []))];
 }
 
 export function extractTags(metadata: IAudioMetadata): AudioTags {
   const { common } = metadata;
+  const artists = listFieldValues(metadata, ARTIST_TAG_ID_PATTERN, common.artist);
+  const albumArtists = listFieldValues(metadata, ALBUM_ARTIST_TAG_ID_PATTERN, common.albumartist);
   return {
     title: cleanText(common.title),
-    artists: [...new Set(listArtistValues(metadata).flatMap((value) => cleanText(value) ?? []))],
+    artists: cleanNames(artists ?? common.artists),
     album: cleanText(common.album),
-    albumArtist: cleanText(common.albumartist),
+    albumArtist: cleanNames(albumArtists ?? [common.albumartist]).join('; ') || null,
     trackNumber: cleanInteger(common.track.no),
     discNumber: cleanInteger(common.disk.no),
     year: cleanInteger(common.year, MAX_YEAR),
