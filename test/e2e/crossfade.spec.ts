@@ -6,7 +6,17 @@ const SECOND_PATH = 'Music/Rock/02 Second.mp3';
 /** A tenth of a tone's full amplitude. */
 const AUDIBLE_LEVEL_DB = -43;
 
-test('both tracks sound in the middle of a crossfade, and only the second after it', async ({
+/** Runs in the page, where no round trip of a loaded test runner can outlast the crossfade. */
+async function waitForBothTones(audibleLevelDb) {
+  const measureLevels = () =>
+    Promise.all([500, 2000].map((frequencyHz) => window.audioProbe.measureLevelDb(frequencyHz)));
+  // A cut from one tone to the other falls into one analysis window, so two must follow each other.
+  for (let matchCount = 0; matchCount < 2;) {
+    matchCount = Math.min(...(await measureLevels())) > audibleLevelDb ? matchCount + 1 : 0;
+  }
+}
+
+test('both tracks are audible in the middle of a crossfade, and only the second after it', async ({
   page,
   music,
   app,
@@ -27,8 +37,10 @@ test('both tracks sound in the middle of a crossfade, and only the second after 
   await expect.poll(listAudibleTones).toEqual([true, false]);
 
   const samples = await audio.recordSamples(async () => {
-    await device.seekOnLockScreen(114);
-    await expect.poll(listAudibleTones, { intervals: [0] }).toEqual([true, true]);
+    await Promise.all([
+      page.evaluate(waitForBothTones, AUDIBLE_LEVEL_DB),
+      device.seekOnLockScreen(115),
+    ]);
     await audio.expectAudible(SECOND_PATH);
   });
 

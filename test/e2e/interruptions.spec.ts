@@ -8,6 +8,8 @@ import {
 const FIRST_PATH = 'Music/Rock/01 First.mp3';
 const SECOND_PATH = 'Music/Rock/02 Second.mp3';
 const FREQUENCY_HZ = 1000;
+/** Not measured per run, because an audio dropout under load would lower the reference. */
+const FULL_LEVEL_DB = -23.7;
 
 test.beforeEach(async ({ page, music, app, audio }) => {
   await music.writeTracks({
@@ -22,9 +24,9 @@ test.beforeEach(async ({ page, music, app, audio }) => {
 });
 
 test('acceptance check 10: navigation fade', async ({ device, audio }) => {
-  const fullLevelDb = await audio.measureLevelDb(FREQUENCY_HZ);
   const measureGain = async () =>
-    10 ** (((await audio.measureLevelDb(FREQUENCY_HZ)) - fullLevelDb) / 20);
+    10 ** (((await audio.measureLevelDb(FREQUENCY_HZ)) - FULL_LEVEL_DB) / 20);
+  await expect.poll(measureGain).toBeCloseTo(1, 1);
 
   await device.setSwitch('Navigation prompt', true);
   await audio.expectVolume(0.2);
@@ -35,7 +37,7 @@ test('acceptance check 10: navigation fade', async ({ device, audio }) => {
   await expect.poll(measureGain).toBeCloseTo(1, 1);
 });
 
-test('a call pauses and resumes, unless the listener paused during it', async ({
+test('a call pauses until it ends; a stop during it, unplugging and another app pause until Play', async ({
   page,
   device,
   audio,
@@ -54,13 +56,9 @@ test('a call pauses and resumes, unless the listener paused during it', async ({
     getMiniPlayer(page).getByRole('button', { name: 'Play', exact: true }),
   ).toBeVisible();
   await audio.expectSilence();
-});
 
-test('unplugging the headphones pauses, and so does another music app', async ({
-  page,
-  device,
-  audio,
-}) => {
+  await pressMiniPlayerButton(page, 'Play');
+  await audio.expectAudible(FIRST_PATH);
   await device.unplugHeadphones();
   await audio.expectSilence();
 

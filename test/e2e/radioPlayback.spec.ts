@@ -3,14 +3,14 @@ import { startFakeStream, STREAM_TONE } from '@/test/support/fakeStream';
 import { test as baseTest, expect } from './support/fixtures';
 import {
   getMiniPlayer,
+  minimizeRadioBuffer,
   openRadio,
   playNewStation,
   pressMiniPlayerButton,
 } from './support/playbackControls';
 
 const LOCAL_PATH = 'Music/Rock/01 First.mp3';
-/** One retry interval and a refill of the buffer come on top of the usual wait. */
-const RECONNECT_TIMEOUT_MS = 40_000;
+const RETRY_INTERVAL_MS = 10_000;
 
 const test = baseTest.extend({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern.
@@ -24,6 +24,7 @@ const test = baseTest.extend({
 test('acceptance check 8: radio fallback', async ({ page, music, app, device, audio, stream }) => {
   await music.writeTracks({ [LOCAL_PATH]: {} });
   await app.openScanned();
+  await minimizeRadioBuffer(page);
   await openRadio(page);
   await playNewStation(page, 'Harbor FM', stream.url);
   await audio.expectAudible(stream.url);
@@ -33,7 +34,7 @@ test('acceptance check 8: radio fallback', async ({ page, music, app, device, au
     await audio.expectAudible(LOCAL_PATH);
     await expect(page.getByText('Playing your music until Harbor FM is back').last()).toBeVisible();
     await expect
-      .poll(async () => (await audio.getSourceState(LOCAL_PATH)).positionMs)
+      .poll(async () => (await audio.getSourceState(LOCAL_PATH)).positionMs, { intervals: [100] })
       .toBeGreaterThan(10_000);
 
     await device.setSwitch('Airplane mode', false);
@@ -55,7 +56,9 @@ test('reports a refused stream, and with no local tracks waits for a dropped one
     'audio/x-scpls',
     `[playlist]\nFile1=${stream.url}`,
   );
+  await page.clock.install();
   await app.openScanned();
+  await minimizeRadioBuffer(page);
   await openRadio(page);
 
   stream.setRefusal(404);
@@ -68,9 +71,8 @@ test('reports a refused stream, and with no local tracks waits for a dropped one
 
   stream.dropConnections();
   await expect(getMiniPlayer(page)).toContainText('Waiting for connection');
-  await expect
-    .poll(() => audio.listAudibleSources(), { timeout: RECONNECT_TIMEOUT_MS })
-    .toMatchObject([{ source: stream.url }]);
+  await page.clock.fastForward(RETRY_INTERVAL_MS);
+  await audio.expectAudible(stream.url);
 
   await pressMiniPlayerButton(page, 'Stop radio');
   await expect.poll(stream.getConnectionCount).toBe(0);

@@ -26,6 +26,12 @@ export function toggleSetting(page: Page, name: string) {
   return runInSettings(page, () => page.getByRole('switch', { name }).click());
 }
 
+/** The initial burst of a test stream fills the smallest buffer, so the stream starts at once. */
+export function minimizeRadioBuffer(page: Page) {
+  const slider = page.getByRole('slider', { name: 'Buffer length' });
+  return runInSettings(page, () => slider.press('Home'));
+}
+
 export function openRadio(page: Page) {
   return page.getByRole('button', { name: 'Radio', exact: true }).click();
 }
