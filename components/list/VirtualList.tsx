@@ -1,6 +1,7 @@
 import { Fragment, useMemo, type ReactElement } from 'react';
 import {
   Keyboard,
+  ScrollView,
   StyleSheet,
   View,
   VirtualizedList,
@@ -57,6 +58,7 @@ export function VirtualList({
         getItemLayout={getRowFrame}
         keyExtractor={getRowKey}
         renderItem={renderRow}
+        renderScrollComponent={renderScrollView}
         ListHeaderComponent={header && <View onLayout={measureHeader}>{header}</View>}
         initialNumToRender={initialRowCount}
         windowSize={WINDOW_SIZE}
@@ -75,6 +77,18 @@ export function VirtualList({
         getLabel={(offset) => getScrollLabel(layout, offset)}
       />
     </View>
+  );
+}
+
+/** In a browser, a list that is hidden just after a scroll reports a last offset of 0. */
+function renderScrollView({ onScroll, ...props }: ScrollViewProps): ReactElement<ScrollViewProps> {
+  return (
+    <ScrollView
+      {...props}
+      onScroll={(event) => {
+        if (event.nativeEvent.layoutMeasurement.height > 0) onScroll?.(event);
+      }}
+    />
   );
 }
 

@@ -19,6 +19,7 @@ export function useListScroll(layout: ListLayout, resetKey: unknown): ListScroll
   // A copy for the JavaScript thread, where reading a shared value waits for the UI thread.
   const offsetRef = useRef(0);
   const isFlingingRef = useRef(false);
+  const isHiddenRef = useRef(false);
   const previousLayoutRef = useRef(layout);
 
   const scrollTo = useCallback(
@@ -49,8 +50,17 @@ export function useListScroll(layout: ListLayout, resetKey: unknown): ListScroll
         offsetRef.current = contentOffset.y;
         scrollOffset.set(contentOffset.y);
       },
+      // A hidden list ignores scrollToOffset, so it catches up when it is shown again.
+      onLayout: ({ nativeEvent }) => {
+        const wasHidden = isHiddenRef.current;
+        isHiddenRef.current = nativeEvent.layout.height === 0;
+        if (wasHidden)
+          listRef.current?.scrollToOffset({ offset: offsetRef.current, animated: false });
+      },
       onMomentumScrollBegin: () => void (isFlingingRef.current = true),
       onMomentumScrollEnd: () => void (isFlingingRef.current = false),
+      // A fling that a finger has stopped reports no end of its own.
+      onScrollEndDrag: () => void (isFlingingRef.current = false),
     },
   };
 }

@@ -5,6 +5,7 @@ import {
   chooseSortOption,
   expectRowTitles,
   getButton,
+  getFastScrollThumb,
   getRow,
   listPaddedNumbers,
   longPress,
@@ -83,6 +84,16 @@ test('restores the scroll position on the way back', async ({ page, music, app }
   await getButton(page, 'Back').click();
 
   await expect.poll(() => row.boundingBox()).toEqual(expectedBox);
+
+  // Leaves the list before the scroll has ended.
+  await row.evaluate((element: HTMLElement) => {
+    element.scrollIntoView({ block: 'center' });
+    requestAnimationFrame(() => element.click());
+  });
+  await expectRowTitles(page, ['Song']);
+  await getButton(page, 'Back').click({ delay: 200 });
+  await expect(getRow(page, 'Volume 049')).toBeInViewport();
+  expect((await getFastScrollThumb(page).boundingBox()).y).toBeGreaterThan(expectedBox.y);
 });
 
 test('scans and plays names with reserved characters', async ({ page, music, app, audio }) => {
@@ -141,7 +152,7 @@ test('rescans from the empty state and the menu, and excludes a directory with U
   await getButton(page, 'Rescan').click();
   await expect(page.getByRole('status')).toHaveText('Your library is up to date');
   await music.writeTracks({ 'Music/Rockabilly/Two.mp3': {} });
-  await chooseScreenAction(page, 'Rescan');
+  await app.runScan(() => chooseScreenAction(page, 'Rescan'));
   await expectRowTitles(page, ['Rock', 'Rockabilly']);
 
   await getRow(page, 'Rock').click();

@@ -51,13 +51,16 @@ test('keeps the visible rows in place while arriving tags reorder the list', asy
   page,
   music,
   app,
+  device,
 }) => {
   for (const number of NUMBERS) {
     const tags = { title: `${number > '110' ? 'Aria' : 'Song'} ${number}`, artist: 'Mira Sol' };
     await music.writeTracks({ [`Music/All/Song ${number}.mp3`]: { durationMs: 1000, tags } });
   }
   const resumeTagReads = await suspendTagReads(page);
-  const scan = app.openScanned();
+  await app.openFresh();
+  await page.getByRole('button', { name: 'Allow access' }).click();
+  await device.answerPermissionPrompt('allow');
   await getRow(page, 'All').waitFor();
   await openTab(page, 'Tracks');
   const row = getRow(page, 'Song 050');
@@ -67,7 +70,7 @@ test('keeps the visible rows in place while arriving tags reorder the list', asy
   await expect(row).toContainText('Unknown artist');
 
   resumeTagReads();
-  await scan;
+  await expect(page.getByText('Reading tags')).toHaveCount(0);
 
   await expect(getRow(page, 'Aria 111')).toBeAttached();
   await expect(row).toContainText('Mira Sol');
