@@ -1,5 +1,7 @@
 const STREAM_URL_PATTERN = /^(?:https?|mms|rtmp|rtsp):\/\//i;
 const FILE_URI_PREFIX_PATTERN = /^file:(?:\/\/[^/\\]*)?/i;
+/** Of a decoded Android document URI, up to the end of its volume id. */
+const DOCUMENT_URI_PREFIX_PATTERN = /^content:.*\/document\/[^/:]+:/;
 const CURRENT_DIRECTORY_PREFIX_PATTERN = /^\.\//;
 /** A line break, or what a reader strips from the ends of a line. */
 const UNWRITABLE_PATH_PATTERN = /[\u0000-\u001f\u0085\u2028\u2029]|^[\s"]|\s$|^file:/i;
@@ -28,7 +30,7 @@ export function listEntryPaths(entry: string): string[] {
     .replace(CURRENT_DIRECTORY_PREFIX_PATTERN, '');
   if (!path.includes('%')) return [path];
 
-  const decodedPath = decodePercentEscapes(path);
+  const decodedPath = decodePercentEscapes(path).replace(DOCUMENT_URI_PREFIX_PATTERN, '/');
   return FILE_URI_PREFIX_PATTERN.test(entry) ? [decodedPath, path] : [path, decodedPath];
 }
 

@@ -27,6 +27,7 @@ describe('matchEntries', () => {
     '\\\\nas\\share\\Río Lento\\01 Café.mp3',
     '..\\Río Lento\\01 Café.mp3',
     './Río Lento//01 Café.mp3',
+    'Río Lento/Other/../01 Café.mp3',
     'MUSIC/RÍO LENTO/01 CAFÉ.MP3',
     'Río Lento/01 Café.mp3'.normalize('NFD'),
     'file:///C:/Music/R%C3%ADo%20Lento/01%20Caf%C3%A9.mp3',
@@ -41,6 +42,11 @@ describe('matchEntries', () => {
   it('matches a composed entry to a decomposed file name', () => {
     const path = CAFE_PATH.normalize('NFD');
     expect(matchEntry('01 Café.mp3', [path])).toBe(path);
+  });
+
+  it('does not take the volume id of a document URI as part of a directory name', () => {
+    const paths = ['internal/Music/a.mp3'];
+    expect(matchEntry('content://storage/document/primary%3AMusic%2Fa.mp3', paths)).toBe(paths[0]);
   });
 
   it('distinguishes accents', () => {

@@ -30,7 +30,7 @@ describe('parseM3u', () => {
   it.each([
     ['prose', 'Dear Sam,\nhere is the song:\nRock/a.mp3\nSee you'],
     ['XSPF', '<playlist>\n<location>Rock/a.mp3</location>\n</playlist>'],
-    ['PLS', '[playlist]\nFile1=Rock/a.mp3\nTitle1=A\nNumberOfEntries=1'],
+    ['PLS', '[playlist]\nFile1=Rock/a.mp3\nFile2=Rock/b.mp3\nNumberOfEntries=2'],
     ['JSON', '{"tracks":["Rock/a.mp3"]}'],
   ])('refuses %s', (_, text) => {
     expect(parseM3u(text)).toEqual({ refusal: 'notPlaylist' });

@@ -17,6 +17,7 @@ export interface M3uPlaylist {
 const LINE_PATTERN = /\S[^\r\n]*/g;
 /** Windows Explorer's "Copy as path" quotes each path. */
 const QUOTED_PATTERN = /^"(.*)"$/;
+const PLS_HEADER_PATTERN = /^\s*\[playlist\]\s*[\r\n]/i;
 
 /** The header is optional, so a file without directives is recognized by its entries. */
 function hasMostlyAudioEntries(entries: readonly string[]): boolean {
@@ -25,6 +26,8 @@ function hasMostlyAudioEntries(entries: readonly string[]): boolean {
 }
 
 export function parseM3u(text: string): M3uPlaylist | { refusal: M3uRefusal } {
+  if (PLS_HEADER_PATTERN.test(text)) return { refusal: 'notPlaylist' };
+
   const entries: string[] = [];
   let name: string | null = null;
   let hasDirectives = false;

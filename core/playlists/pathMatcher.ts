@@ -15,16 +15,17 @@ export type PathMatch = TrackId | 'notFound' | 'ambiguous';
 /** Ends every segment list, so that a whole path is a longer match than a suffix of a deeper one. */
 const ROOT_SEGMENT = '/';
 const SEPARATOR_PATTERN = /[/\\]/;
-const NAMELESS_SEGMENT_PATTERN = /^(?:\.{0,2}|[a-z]:)$/i;
+const NAMELESS_SEGMENT_PATTERN = /^(?:\.?|[a-z]:)$/i;
 const ASCII_PATTERN = /^[ -~]*$/;
 /** PATH_MAX of Android; that of iOS is lower. */
 const MAX_PATH_LENGTH = 4096;
 
 function listSegments(path: string): string[] {
-  const names = path
-    .slice(-MAX_PATH_LENGTH)
-    .split(SEPARATOR_PATTERN)
-    .filter((segment) => !NAMELESS_SEGMENT_PATTERN.test(segment));
+  const names: string[] = [];
+  for (const segment of path.slice(-MAX_PATH_LENGTH).split(SEPARATOR_PATTERN)) {
+    if (segment === '..') names.pop();
+    else if (!NAMELESS_SEGMENT_PATTERN.test(segment)) names.push(segment);
+  }
   return [...names.reverse(), ROOT_SEGMENT];
 }
 

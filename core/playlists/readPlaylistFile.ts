@@ -1,6 +1,6 @@
 import { MAX_PLAYLIST_FILE_BYTES } from '@/constants/limits';
 import type { Session } from '@/database/database';
-import { listTrackLocations } from '@/database/playlistTracks';
+import { listTrackPaths } from '@/database/playlistTracks';
 import type { PickedDocument } from '@/services/documentPicker';
 import type { MediaIndex } from '@/services/mediaIndex';
 
@@ -29,7 +29,7 @@ export async function readPlaylistFile(
   const playlist = parseM3u(text);
   if ('refusal' in playlist) return playlist;
 
-  const tracks = (await listTrackLocations(session)).map(([id, path, isAvailable]) => ({
+  const tracks = (await listTrackPaths(session)).map(([id, path, isAvailable]) => ({
     id,
     path,
     systemPath: mediaIndex.getSystemPath(path),
