@@ -21,6 +21,7 @@ export function CollectionRow({ collectionId }: { collectionId: CollectionId }):
       subtitle={trackIds ? t('common.trackCount', { count: trackIds.length }) : '\u00a0'}
       leading={<IconTile icon={COLLECTION_ICONS[collectionId]} shape="circle" />}
       detail={<Icon name="chevron-right" color="onSurfaceVariant" />}
+      isMultiline
       onPress={() => openCollection(collectionId)}
     />
   );

@@ -6,6 +6,7 @@ import { SPACING } from '@/constants/tokens';
 import { useOverlay } from '@/contexts/OverlayContext';
 import { useSnackbar } from '@/contexts/SnackbarContext';
 import { COLLECTION_IDS } from '@/core/library/trackSource';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 
 import { CollectionRow } from './CollectionRow';
 import { NewPlaylistDialog } from './NewPlaylistDialog';
@@ -20,6 +21,7 @@ export function PlaylistsHeader({ hasPlaylists }: { hasPlaylists: boolean }): Re
   const { showOverlay } = useOverlay();
   const { showSnackbar } = useSnackbar();
   const startImport = usePlaylistImport();
+  const isNarrow = useIsNarrow();
 
   const showNewPlaylistDialog = (): void =>
     showOverlay((close) => (
@@ -28,6 +30,11 @@ export function PlaylistsHeader({ hasPlaylists }: { hasPlaylists: boolean }): Re
         onClose={close}
       />
     ));
+  const newAction = {
+    icon: 'add',
+    label: t('playlists.new'),
+    onPress: showNewPlaylistDialog,
+  } as const;
 
   return (
     <>
@@ -42,13 +49,11 @@ export function PlaylistsHeader({ hasPlaylists }: { hasPlaylists: boolean }): Re
         </Text>
         <View style={styles.buttons}>
           <IconButton icon="file-open" label={t('playlistFiles.import')} onPress={startImport} />
-          <Button
-            icon="add"
-            variant="tonal"
-            label={t('playlists.new')}
-            onPress={showNewPlaylistDialog}
-            style={styles.newButton}
-          />
+          {isNarrow ? (
+            <IconButton {...newAction} tone="surfaceHigh" />
+          ) : (
+            <Button {...newAction} variant="tonal" style={styles.newButton} />
+          )}
         </View>
       </View>
       {!hasPlaylists && (

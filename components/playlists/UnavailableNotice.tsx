@@ -49,6 +49,7 @@ const styles = StyleSheet.create({
     minHeight: SIZES.touchTarget,
     // The touch target overlaps the static text above and below.
     marginVertical: -SPACING.sm,
+    paddingVertical: SPACING.sm,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,

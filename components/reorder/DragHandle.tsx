@@ -5,7 +5,7 @@ import { useReorderableDrag } from 'react-native-reorderable-list';
 
 import { RADIUS, SIZES } from '@/constants/tokens';
 
-import type { RowPosition } from './useMoveActions';
+import { useRowPosition } from './RowPositionContext';
 import { createThemedStyles } from '../ui/createThemedStyles';
 import { getSliderProps } from '../ui/getSliderProps';
 import { Icon } from '../ui/Icon';
@@ -14,14 +14,10 @@ import { Icon } from '../ui/Icon';
 const SLIDER_KEYS: Record<string, string> = { Home: 'End', End: 'Home' };
 
 /** A vertical slider to a keyboard and a screen reader: a higher value is nearer the top. */
-export function DragHandle({
-  title,
-  index,
-  rowCount,
-  onMove,
-}: RowPosition & { title: string }): ReactElement {
+export function DragHandle({ title }: { title: string }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { index, rowCount, onMove } = useRowPosition();
   const startDrag = useReorderableDrag();
   const sliderProps = getSliderProps({
     label: t('reorder.moveTrack', { title }),
@@ -59,5 +55,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADIUS.full,
     outlineColor: colors.primary,
     cursor: 'pointer',
+    touchAction: 'none',
   },
 }));

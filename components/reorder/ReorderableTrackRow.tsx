@@ -1,90 +1,42 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useIsActive } from 'react-native-reorderable-list';
 
-import { RADIUS, SPACING } from '@/constants/tokens';
-import { useOverlay } from '@/contexts/OverlayContext';
-import type { EntryId } from '@/core/playlists/entryList';
-import type { TrackId } from '@/database/track';
-import type { EntryEditor } from '@/hooks/entryEditor';
-import { useTrack } from '@/hooks/useTrack';
-import type { TrackRowBinding } from '@/hooks/useTrackList';
+import { useStableCallback } from '@/hooks/useStableCallback';
 
-import { createRemoveAction } from './createRemoveAction';
-import { DragHandle } from './DragHandle';
-import { SwipeableRow } from './SwipeableRow';
-import { useMoveActions, type RowPosition } from './useMoveActions';
-import { TrackRow } from '../tracks/TrackRow';
-import { ActionSheet, type SheetAction } from '../ui/ActionSheet';
-import { createThemedStyles } from '../ui/createThemedStyles';
-import { Surface } from '../ui/Surface';
+import { EditableTrackRow, type EditableTrackRowProps } from './EditableTrackRow';
+import { RowPositionContext, type RowPosition } from './RowPositionContext';
+import type { RowMoves } from './useMoveActions';
 
-interface ReorderableTrackRowProps
-  extends TrackRowBinding, RowPosition, Pick<EntryEditor, 'removeLabel' | 'removeEntries'> {
-  entryId: EntryId;
-  trackId: TrackId;
-  isCurrent?: boolean;
-}
-
+/** Binds the index into stable callbacks, so that a shifted row re-renders only its drag handle. */
 export const ReorderableTrackRow = memo(function ReorderableTrackRow({
-  entryId,
+  index,
   rowCount,
   onMove,
-  removeLabel,
-  removeEntries,
+  onPlay,
+  onToggleSelection,
   ...rowProps
-}: ReorderableTrackRowProps): ReactElement {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const { showOverlay } = useOverlay();
+}: Omit<EditableTrackRowProps, keyof RowMoves | 'isDragged'> & RowPosition): ReactElement {
   const isDragged = useIsActive();
-  const title = useTrack(rowProps.trackId)?.title ?? '';
-  const position = { index: rowProps.index, rowCount, onMove };
-
-  const moveActions = useMoveActions(position);
-  const removeAction = createRemoveAction({ removeLabel, removeEntries }, [entryId]);
-  const gestureActions = [...moveActions, removeAction];
-  const moveMenuAction: SheetAction = {
-    icon: 'swap-vert',
-    label: t('reorder.move'),
-    onPress: () =>
-      showOverlay((close) => (
-        <ActionSheet
-          title={t('reorder.moveTrack', { title })}
-          actions={moveActions}
-          onClose={close}
-        />
-      )),
-  };
+  const playRow = useStableCallback(() => onPlay(index));
+  const toggleRow = useStableCallback(() => onToggleSelection(index));
+  const moveBy = useStableCallback((rowOffset: number) => {
+    const toIndex = Math.max(0, Math.min(index + rowOffset, rowCount - 1));
+    onMove(index, toIndex);
+    return toIndex;
+  });
 
   return (
-    <SwipeableRow
-      endAction={{ ...removeAction, label: t('common.remove') }}
-      isEnabled={rowProps.isSelected === null && !isDragged}
-    >
-      {isDragged && (
-        <Surface tone="surfaceHigh" isOpaque radius={RADIUS.card} style={styles.card} />
-      )}
-      <TrackRow
+    <RowPositionContext value={{ index, rowCount, onMove }}>
+      <EditableTrackRow
         {...rowProps}
-        extraActions={rowCount > 1 ? [moveMenuAction, removeAction] : [removeAction]}
-        trailing={<DragHandle title={title} {...position} />}
-        accessibilityActions={gestureActions.map(({ label }) => ({ name: label, label }))}
-        onAccessibilityAction={({ nativeEvent }) =>
-          gestureActions.find(({ label }) => label === nativeEvent.actionName)?.onPress()
-        }
+        index={0}
+        isDragged={isDragged}
+        onPlay={playRow}
+        onToggleSelection={toggleRow}
+        canMoveUp={index > 0}
+        canMoveDown={index < rowCount - 1}
+        moveBy={moveBy}
       />
-    </SwipeableRow>
+    </RowPositionContext>
   );
 });
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  card: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    start: SPACING.xs,
-    end: SPACING.xs,
-    boxShadow: `0 4px 12px -2px ${colors.scrim}`,
-  },
-}));

@@ -1,5 +1,5 @@
 import { selectionAsync } from 'expo-haptics';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -13,6 +13,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { DURATIONS_MS } from '@/constants/tokens';
 import { useTheme } from '@/contexts/ThemeContext';
+import { useStableCallback } from '@/hooks/useStableCallback';
 
 import { SwipeActionPanel } from './SwipeActionPanel';
 import type { SheetAction } from '../ui/ActionSheet';
@@ -56,7 +57,7 @@ export function SwipeableRow({
     offset.set(withDelay(delayMs, animation));
   };
 
-  const releaseRow = (projectedOffset: number): void => {
+  const releaseRow = useStableCallback((projectedOffset: number): void => {
     const action = offset.get() < 0 ? endAction : startAction;
     const direction = Math.sign(offset.get());
     if (!action || projectedOffset * direction < TRIGGER_DISTANCE) return closeRow(0);
@@ -73,20 +74,29 @@ export function SwipeableRow({
         if (isFinished) scheduleOnRN(runAction);
       }),
     );
-  };
+  });
 
-  const gesture = Gesture.Pan()
-    .enabled(isEnabled)
-    .activeOffsetX(
-      startAction ? [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE] : -endSign * ACTIVATION_DISTANCE,
-    )
-    .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-    .onStart(() => scheduleOnRN(setIsSwiping, true))
-    .onUpdate(({ translationX }) => offset.set(clamp(translationX * endSign, -width, maxOffset)))
-    .onEnd(({ translationX, velocityX }, isReleased) => {
-      const projectedOffset = (translationX + velocityX * PROJECTION_SECONDS) * endSign;
-      scheduleOnRN(releaseRow, isReleased ? projectedOffset : 0);
-    });
+  // Memoized because a move re-renders every row that it shifts.
+  const gesture = useMemo(
+    () =>
+      Gesture.Pan()
+        .enabled(isEnabled)
+        .activeOffsetX(
+          maxOffset > 0
+            ? [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE]
+            : -endSign * ACTIVATION_DISTANCE,
+        )
+        .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+        .onStart(() => scheduleOnRN(setIsSwiping, true))
+        .onUpdate(({ translationX }) =>
+          offset.set(clamp(translationX * endSign, -width, maxOffset)),
+        )
+        .onEnd(({ translationX, velocityX }, isReleased) => {
+          const projectedOffset = (translationX + velocityX * PROJECTION_SECONDS) * endSign;
+          scheduleOnRN(releaseRow, isReleased ? projectedOffset : 0);
+        }),
+    [isEnabled, maxOffset, endSign, width, offset, releaseRow],
+  );
 
   const slideStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: offset.get() * endSign }],

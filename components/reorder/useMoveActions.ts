@@ -4,31 +4,33 @@ import { useSnackbar } from '@/contexts/SnackbarContext';
 
 import type { SheetAction } from '../ui/ActionSheet';
 
-export interface RowPosition {
-  index: number;
-  rowCount: number;
-  onMove: (fromIndex: number, toIndex: number) => void;
+export interface RowMoves {
+  canMoveUp: boolean;
+  canMoveDown: boolean;
+  /** Stops at either end of the list. Returns the resulting index. */
+  moveBy: (rowOffset: number) => number;
 }
 
+const MOVES = [
+  { icon: 'vertical-align-top', name: 'moveToTop', rowOffset: -Infinity },
+  { icon: 'arrow-upward', name: 'moveUp', rowOffset: -1 },
+  { icon: 'arrow-downward', name: 'moveDown', rowOffset: 1 },
+  { icon: 'vertical-align-bottom', name: 'moveToBottom', rowOffset: Infinity },
+] as const;
+
 /** The alternatives to a drag, without those that would not move the row. */
-export function useMoveActions({ index, rowCount, onMove }: RowPosition): SheetAction[] {
+export function useMoveActions({ canMoveUp, canMoveDown, moveBy }: RowMoves): SheetAction[] {
   const { t } = useTranslation();
   const { showSnackbar } = useSnackbar();
-  const moves = [
-    { icon: 'vertical-align-top', name: 'moveToTop', toIndex: 0 },
-    { icon: 'arrow-upward', name: 'moveUp', toIndex: Math.max(index - 1, 0) },
-    { icon: 'arrow-downward', name: 'moveDown', toIndex: Math.min(index + 1, rowCount - 1) },
-    { icon: 'vertical-align-bottom', name: 'moveToBottom', toIndex: rowCount - 1 },
-  ] as const;
 
-  return moves
-    .filter(({ toIndex }) => toIndex !== index)
-    .map(({ icon, name, toIndex }) => ({
+  return MOVES.filter(({ rowOffset }) => (rowOffset < 0 ? canMoveUp : canMoveDown)).map(
+    ({ icon, name, rowOffset }) => ({
       icon,
       label: t(`reorder.${name}`),
       onPress: () => {
-        onMove(index, toIndex);
-        showSnackbar(t('reorder.moved', { position: toIndex + 1 }));
+        const index = moveBy(rowOffset);
+        showSnackbar(t('reorder.moved', { position: index + 1 }));
       },
-    }));
+    }),
+  );
 }

@@ -16,6 +16,7 @@ declare module 'react-native' {
   }
 
   interface ViewStyle {
+    touchAction?: 'none';
     visibility?: 'visible' | 'hidden';
   }
 }

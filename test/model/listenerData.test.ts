@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { afterEach, expect, it, vi } from 'vitest';
 
-import { readPlaylists } from '../support/testPlaylists';
 import { EDIT_COMMANDS } from './editCommands';
 import { createModelFixture, isVisible, joinTitles } from './modelFixture';
 import { STORAGE_COMMANDS } from './storageCommands';
+import { readPlaylists } from '../support/testPlaylists';
 
 const COMMANDS = { ...EDIT_COMMANDS, ...STORAGE_COMMANDS };
 
