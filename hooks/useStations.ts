@@ -40,7 +40,7 @@ export function useStationActions(): StationActions {
         await database.runTransaction(['stations'], (session) =>
           deleteStation(session, station.id),
         );
-        showSnackbar(t('radio.stationDeleted', { name: station.name }), {
+        showSnackbar(t('common.deleted', { name: station.name }), {
           label: t('common.undo'),
           onPress: () => restoreStation(station),
         });

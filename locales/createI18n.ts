@@ -4,16 +4,22 @@ import 'intl-pluralrules';
 import { createInstance, type BackendModule, type i18n as I18n } from 'i18next';
 
 import { createNumberFormatter } from './createNumberFormatter';
-import { ENGLISH_STRINGS } from './english';
+import english from './en.json';
 import { FALLBACK_LANGUAGE, type Language } from './languages';
-import { TRANSLATION_LOADERS } from './translations';
+import { TRANSLATION_LOADERS, type TranslatedLanguage } from './translations';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof english };
+  }
+}
 
 const translationBackend: BackendModule = {
   type: 'backend',
   init: () => undefined,
   read: (language, _namespace, callback) => {
-    Promise.resolve(TRANSLATION_LOADERS[language as Language]?.()).then(
-      (translation) => callback(null, translation?.default ?? {}),
+    TRANSLATION_LOADERS[language as TranslatedLanguage]().then(
+      (translation) => callback(null, translation.default),
       (error: Error) => callback(error, false),
     );
   },
@@ -26,7 +32,7 @@ export async function createI18n(language: Language): Promise<I18n> {
     lng: language,
     fallbackLng: FALLBACK_LANGUAGE,
     load: 'currentOnly',
-    resources: { [FALLBACK_LANGUAGE]: { translation: ENGLISH_STRINGS } },
+    resources: { [FALLBACK_LANGUAGE]: { translation: english } },
     partialBundledLanguages: true,
     // React renders interpolated values as text.
     interpolation: { escapeValue: false },

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { ENGLISH_STRINGS } from './english';
+import english from './en.json';
 import { FALLBACK_LANGUAGE, LANGUAGES } from './languages';
 import { TRANSLATION_LOADERS } from './translations';
 
@@ -26,7 +26,7 @@ function listEntries(resource, keyPrefix = '') {
 
 const listPlaceholders = (text) => new Set(text.match(/\{+[^}]*\}+/g));
 
-const englishTexts = new Map(listEntries(ENGLISH_STRINGS));
+const englishTexts = new Map(listEntries(english));
 
 describe.each(LANGUAGES.filter((language) => language !== FALLBACK_LANGUAGE))(
   '%s',

@@ -1,11 +1,13 @@
 import type { ResourceLanguage } from 'i18next';
 
-import type { Language } from './languages';
+import type { FALLBACK_LANGUAGE, Language } from './languages';
+
+export type TranslatedLanguage = Exclude<Language, typeof FALLBACK_LANGUAGE>;
 
 type LoadTranslation = () => Promise<{ default: ResourceLanguage }>;
 
 /** Dynamic imports, so that a language's file is evaluated only when it becomes active. */
-export const TRANSLATION_LOADERS: Partial<Record<Language, LoadTranslation>> = {
+export const TRANSLATION_LOADERS: Record<TranslatedLanguage, LoadTranslation> = {
   es: () => import('./es.json'),
   'pt-BR': () => import('./pt-BR.json'),
   fr: () => import('./fr.json'),

@@ -31,7 +31,7 @@ export function PresetActions({ presets, activePreset }: EqPresets): ReactElemen
   const showDeleteDialog = ({ id, name }: PresetChoice): void =>
     showOverlay((close) => (
       <ConfirmDialog
-        title={t('equalizer.deleteTitle', { name })}
+        title={t('common.deleteTitle', { name })}
         message={t('equalizer.deleteMessage')}
         confirmLabel={t('common.delete')}
         isDestructive

@@ -25,7 +25,7 @@ export function NowPlayingShortcuts({ nowPlaying }: { nowPlaying: NowPlaying }):
         <Button
           variant="tonal"
           icon="queue-music"
-          label={t('player.queue')}
+          label={t('queue.title')}
           onPress={() => openScreen('Queue')}
         />
       ) : (

@@ -53,7 +53,7 @@ export function AddToPlaylistSheet({
   };
 
   return (
-    <Sheet title={t('playlists.addTo')} hasOwnScrolling onClose={onClose}>
+    <Sheet title={t('actions.addToPlaylist')} hasOwnScrolling onClose={onClose}>
       <FlatList
         data={playlists}
         contentContainerStyle={styles.content}

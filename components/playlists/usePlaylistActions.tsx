@@ -51,14 +51,14 @@ export function usePlaylistActions(
 
   const confirmDeletion = (): void => {
     onDelete?.();
-    const message = t('playlists.deleted', { name: playlist.name });
+    const message = t('common.deleted', { name: playlist.name });
     void saveUndoableEdit('deletePlaylist', () => deletePlaylist(dependencies, playlist), message);
   };
 
   const showDeleteDialog = (): void =>
     showOverlay((close) => (
       <ConfirmDialog
-        title={t('playlists.deleteTitle', { name: playlist.name })}
+        title={t('common.deleteTitle', { name: playlist.name })}
         message={t('playlists.deleteMessage')}
         confirmLabel={t('common.delete')}
         isDestructive

@@ -40,7 +40,7 @@ export function LibrarySettings(): ReactElement {
       <SwitchSetting
         settingKey="showsFileNames"
         icon="audio-file"
-        title={t('settings.showFileNames')}
+        title={t('folders.showFileNames')}
         subtitle={t('settings.showFileNamesDescription')}
       />
     </SettingsSection>

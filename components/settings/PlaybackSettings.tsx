@@ -59,7 +59,7 @@ export function PlaybackSettings(): ReactElement {
       )}
       <SettingRow
         icon="tune"
-        title={t('settings.equalizer')}
+        title={t('equalizer.title')}
         subtitle={t(isEqEnabled ? 'settings.on' : 'settings.off')}
         onPress={() => openScreen('Equalizer')}
       />

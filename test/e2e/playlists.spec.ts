@@ -117,14 +117,14 @@ test('imports a file with a report, exports it unchanged, and refuses other file
   page,
 }) => {
   await importPlaylistFile(page, 'Notes.m3u', 'Buy milk');
-  await expect(page.getByRole('dialog')).toContainText('isn’t an M3U or M3U8 playlist');
+  await expect(page.getByRole('dialog')).toContainText("isn't an M3U or M3U8 playlist");
   await chooseAction(page, 'Close');
   await expect(page.getByText('No playlists yet')).toBeVisible();
 
   const lines = ['Coast', 'Ember', 'Café', 'atlas'].map((title) => `D:\\Rock\\${title}.mp3\r\n`);
   await importPlaylistFile(page, 'Mix.m3u', Buffer.from(lines.join(''), 'latin1'));
   await expect(page.getByRole('dialog', { name: 'Imported Mix with 2 tracks' })).toContainText(
-    /2 entries.*Not in your library.*Ember\.mp3.*isn’t UTF-8.*Caf.\.mp3/,
+    /2 entries.*Not in your library.*Ember\.mp3.*isn't UTF-8.*Caf.\.mp3/,
   );
   await chooseAction(page, 'Done');
   await expectRowTitles(page, ['Coast', 'Atlas']);
