@@ -59,5 +59,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   // Fits six full-width characters in a fifth of 320 points.
-  condensedLabel: { fontSize: 11, letterSpacing: -0.4 },
+  condensedLabel: { fontSize: 10.5, letterSpacing: -0.4 },
 });

@@ -34,6 +34,7 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      lineBreakStrategyIOS="hangul-word"
       {...textProps}
       style={[
         variantStyles[variant],
