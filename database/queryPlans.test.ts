@@ -6,10 +6,10 @@ import { COLLECTION_IDS } from '@/core/library/trackSource';
 import { createTestLibrary } from '@/test/support/fakeLibrary';
 import { createFaultInjectingDatabaseFile } from '@/test/support/testDatabase';
 
-import { listAlbumIds } from './albums';
-import { listArtistIds } from './artists';
+import { listAlbumIds } from './library/albums';
+import { listArtistIds } from './library/artists';
+import { listShortTrackIds, listUnavailableTrackIds } from './library/tracks';
 import { openDatabase } from './openDatabase';
-import { listShortTrackIds, listUnavailableTrackIds } from './tracks';
 
 const TABLE_SCAN_PATTERN = /^SCAN (tracks|albums|artists|directories|\w+_credits)$/m;
 /** A pass over every track, through the table or through an index. */

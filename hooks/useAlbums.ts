@@ -3,7 +3,7 @@ import {
   listAlbumIds,
   listArtistAlbumIds,
   type AlbumDisc,
-} from '@/database/albums';
+} from '@/database/library/albums';
 
 import { useListQuery } from './useListQuery';
 import { useSetting } from './useStores';

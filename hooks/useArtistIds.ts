@@ -1,4 +1,4 @@
-import { listArtistIds } from '@/database/artists';
+import { listArtistIds } from '@/database/library/artists';
 
 import { useListQuery } from './useListQuery';
 import { useSetting } from './useStores';

@@ -1,4 +1,4 @@
-import { listExcludedDirectoryPaths } from '@/database/excludedDirectories';
+import { listExcludedDirectoryPaths } from '@/database/library/excludedDirectories';
 
 import { useDatabaseQuery } from './useDatabaseQuery';
 

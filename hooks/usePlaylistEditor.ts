@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { applyMove, applyRemoval, type EntryList } from '@/core/playlists/entryList';
 import { moveItem, removeItems } from '@/core/playlists/playlistItems';
-import { listPlaylistEntries } from '@/database/playlistTracks';
+import { listPlaylistEntries } from '@/database/playlists/playlistTracks';
 
 import type { EntryEditor } from './entryEditor';
 import { useListQuery } from './useListQuery';

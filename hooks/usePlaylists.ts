@@ -1,10 +1,10 @@
 import { sortPlaylists } from '@/core/playlists/sortPlaylists';
-import { getPlaylist, listPlaylists } from '@/database/playlists';
+import { getPlaylist, listPlaylists } from '@/database/playlists/playlists';
 import {
   getPlaylistCounts,
   listArtworkTrackIds,
   type PlaylistCounts,
-} from '@/database/playlistTracks';
+} from '@/database/playlists/playlistTracks';
 import type { Playlist } from '@/database/schema/playlists';
 import type { TrackId } from '@/database/track';
 

@@ -1,5 +1,5 @@
 import type { BrowsableTrackSource } from '@/core/library/trackSource';
-import { getTotalDurationMs } from '@/database/tracks';
+import { getTotalDurationMs } from '@/database/library/tracks';
 
 import { useDatabaseQuery } from './useDatabaseQuery';
 import { useLoadTrackIds } from './useTrackIds';

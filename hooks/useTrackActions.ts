@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { useSnackbar } from '@/contexts/SnackbarContext';
+import { setTracksFavorite } from '@/database/library/trackActivity';
 import type { Track, TrackId } from '@/database/track';
-import { setTracksFavorite } from '@/database/trackActivity';
 
 import { useSaveAction } from './useSaveAction';
 

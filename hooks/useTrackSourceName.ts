@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { BrowsableTrackSource } from '@/core/library/trackSource';
-import { getPlaylist } from '@/database/playlists';
+import { getPlaylist } from '@/database/playlists/playlists';
 
 import { useDatabaseQuery } from './useDatabaseQuery';
 import { useDirectoryLabels } from './useDirectoryLabels';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Artwork, type ArtworkShape } from '@/components/artwork/Artwork';
-import type { Album } from '@/database/albums';
+import type { Album } from '@/database/library/albums';
 
 interface AlbumArtworkProps extends ArtworkShape {
   album: Album;

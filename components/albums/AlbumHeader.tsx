@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { RADIUS, SIZES, TYPOGRAPHY } from '@/constants/tokens';
 import { useAppNavigation } from '@/contexts/AppNavigationContext';
 import { useFormatters } from '@/contexts/FormattersContext';
-import type { Album } from '@/database/albums';
+import type { Album } from '@/database/library/albums';
 
 import { AlbumArtwork } from './AlbumArtwork';
 import { getAlbumArtistName } from './getAlbumArtistName';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { TrackSourceSheet } from '@/components/tracks/TrackSourceSheet';
 import type { SheetAction } from '@/components/ui/ActionSheet';
 import { useAppNavigation } from '@/contexts/AppNavigationContext';
-import type { Album } from '@/database/albums';
+import type { Album } from '@/database/library/albums';
 
 import { AlbumArtwork } from './AlbumArtwork';
 import { getAlbumArtistName } from './getAlbumArtistName';

@@ -6,7 +6,7 @@ import { useHeadingSection } from '@/components/list/useHeadingSection';
 import { VirtualList } from '@/components/list/VirtualList';
 import { createTrackSection } from '@/components/tracks/createTrackSection';
 import { useTheme } from '@/contexts/ThemeContext';
-import type { Album, AlbumDisc } from '@/database/albums';
+import type { Album, AlbumDisc } from '@/database/library/albums';
 import type { TrackListController } from '@/hooks/useTrackList';
 
 import { AlbumHeader } from './AlbumHeader';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Artwork } from '@/components/artwork/Artwork';
 import { SIZES } from '@/constants/tokens';
-import type { Artist } from '@/database/artists';
+import type { Artist } from '@/database/library/artists';
 
 interface ArtistArtworkProps {
   artist: Artist;

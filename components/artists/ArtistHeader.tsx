@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AlbumCarousel } from '@/components/albums/AlbumCarousel';
 import { DetailHeader } from '@/components/library/DetailHeader';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import type { Artist } from '@/database/artists';
+import type { Artist } from '@/database/library/artists';
 
 import { ArtistArtwork } from './ArtistArtwork';
 import { describeArtist } from './describeArtist';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TrackSourceSheet } from '@/components/tracks/TrackSourceSheet';
-import type { Artist } from '@/database/artists';
+import type { Artist } from '@/database/library/artists';
 
 import { ArtistArtwork } from './ArtistArtwork';
 import { describeArtist } from './describeArtist';

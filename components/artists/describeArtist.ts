@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import { joinDetails } from '@/components/library/joinDetails';
-import type { Artist } from '@/database/artists';
+import type { Artist } from '@/database/library/artists';
 
 export function describeArtist(
   { name, albumCount, trackCount }: Artist,

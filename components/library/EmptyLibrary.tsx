@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { hasAvailableTracks } from '@/database/tracks';
+import { hasAvailableTracks } from '@/database/library/tracks';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useScanState } from '@/hooks/useStores';
 

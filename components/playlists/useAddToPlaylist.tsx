@@ -5,7 +5,7 @@ import { useOverlay } from '@/contexts/OverlayContext';
 import { useSnackbar } from '@/contexts/SnackbarContext';
 import type { TrackSource } from '@/core/library/trackSource';
 import { addTracks, omitDuplicates } from '@/core/playlists/playlistItems';
-import { listPlaylistTrackIds } from '@/database/playlistItems';
+import { listPlaylistTrackIds } from '@/database/playlists/playlistItems';
 import type { Playlist } from '@/database/schema/playlists';
 import type { TrackId } from '@/database/track';
 import { usePlaylistDependencies } from '@/hooks/usePlaylistDependencies';

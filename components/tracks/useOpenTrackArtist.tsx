@@ -5,7 +5,7 @@ import { useAppNavigation } from '@/contexts/AppNavigationContext';
 import { useOverlay } from '@/contexts/OverlayContext';
 import { useRuntime } from '@/contexts/RuntimeContext';
 import { useSnackbar } from '@/contexts/SnackbarContext';
-import { listTrackArtists, type Artist } from '@/database/artists';
+import { listTrackArtists, type Artist } from '@/database/library/artists';
 import type { Track } from '@/database/track';
 
 /** The returned function asks which artist is meant when the track credits several. */

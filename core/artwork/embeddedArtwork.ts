@@ -1,7 +1,7 @@
 import type { Database } from '@/database/database';
+import { listTrackArtwork, saveTrackArtwork } from '@/database/library/trackArtwork';
 import type { TrackArtwork } from '@/database/schema/trackArtwork';
 import type { Track } from '@/database/track';
-import { listTrackArtwork, saveTrackArtwork } from '@/database/trackArtwork';
 import type { ArtworkCache } from '@/services/artworkCache';
 import type { TagReader } from '@/services/tagReader';
 

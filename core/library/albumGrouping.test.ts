@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { getAlbums, listAlbumDiscs, listAlbumIds } from '@/database/albums';
+import { getAlbums, listAlbumDiscs, listAlbumIds } from '@/database/library/albums';
 import { createTestLibrary } from '@/test/support/fakeLibrary';
 
 const createFile = (path, tags) => ({ path: `internal/${path}.mp3`, tags });

@@ -1,4 +1,4 @@
-import type { AlbumGroupMember } from '@/database/albumGroups';
+import type { AlbumGroupMember } from '@/database/scan/albumGroups';
 
 import { getArtistId, hashText } from './ids';
 import { normalizeText } from './normalizeText';

@@ -1,10 +1,10 @@
 import type { Session } from '@/database/database';
-import type { TrackId } from '@/database/track';
 import {
   listFavoriteTrackIds,
   listLastAddedTrackIds,
   listRecentlyPlayedTrackIds,
-} from '@/database/trackActivity';
+} from '@/database/library/trackActivity';
+import type { TrackId } from '@/database/track';
 
 import type { CollectionId } from './trackSource';
 

@@ -1,4 +1,4 @@
-import { getLastScan } from '@/database/lastScan';
+import { getLastScan } from '@/database/scan/lastScan';
 import type { AppLifecycle } from '@/services/appLifecycle';
 import type { PermissionStatus } from '@/services/mediaIndex';
 

@@ -5,8 +5,12 @@ import {
   getCollapsedPath,
   listSubdirectories,
   type DirectorySummary,
-} from '@/database/directories';
-import { listOwnTrackIds, listSubtreeNodes, type DirectoryNode } from '@/database/directoryTracks';
+} from '@/database/library/directories';
+import {
+  listOwnTrackIds,
+  listSubtreeNodes,
+  type DirectoryNode,
+} from '@/database/library/directoryTracks';
 import type { TrackId } from '@/database/track';
 
 import { getDirectoryId } from './ids';

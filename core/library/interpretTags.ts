@@ -1,4 +1,4 @@
-import type { TrackDescription } from '@/database/scannedTracks';
+import type { TrackDescription } from '@/database/scan/scannedTracks';
 import type { ArtistSource } from '@/database/track';
 import type { AudioTags } from '@/services/tagReader';
 

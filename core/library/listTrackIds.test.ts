@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { recordTrackPlay, setTracksFavorite } from '@/database/trackActivity';
+import { recordTrackPlay, setTracksFavorite } from '@/database/library/trackActivity';
 import { createTestLibrary } from '@/test/support/fakeLibrary';
 import { FAKE_START_TIME_MS } from '@/test/support/fakeScheduler';
 

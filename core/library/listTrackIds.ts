@@ -1,10 +1,10 @@
 import type { SortOrders } from '@/constants/sortOrders';
-import { listAlbumDiscs } from '@/database/albums';
-import { listArtistTrackIds } from '@/database/artists';
 import type { Session } from '@/database/database';
-import { listPlaylistTrackIds } from '@/database/playlistItems';
+import { listAlbumDiscs } from '@/database/library/albums';
+import { listArtistTrackIds } from '@/database/library/artists';
+import { filterAvailableTrackIds, listLibraryTrackIds } from '@/database/library/tracks';
+import { listPlaylistTrackIds } from '@/database/playlists/playlistItems';
 import type { TrackId } from '@/database/track';
-import { filterAvailableTrackIds, listLibraryTrackIds } from '@/database/tracks';
 
 import { listCollectionTrackIds } from './collections';
 import { listSubtreeTrackIds } from './directoryListing';

@@ -1,8 +1,8 @@
-import { getAlbums, type Album } from '@/database/albums';
-import { getArtists, type Artist } from '@/database/artists';
 import type { Database } from '@/database/database';
+import { getAlbums, type Album } from '@/database/library/albums';
+import { getArtists, type Artist } from '@/database/library/artists';
+import { getTracks } from '@/database/library/tracks';
 import type { Track } from '@/database/track';
-import { getTracks } from '@/database/tracks';
 
 import { createBatchLoader, type LoadRecord } from './batchLoader';
 import type { Library } from './library';

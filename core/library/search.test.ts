@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { getArtists } from '@/database/artists';
+import { getArtists } from '@/database/library/artists';
 import { createTestLibrary } from '@/test/support/fakeLibrary';
 
 import { searchLibrary } from './search';

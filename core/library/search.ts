@@ -1,5 +1,5 @@
 import type { Session } from '@/database/database';
-import { listMatchingArtistIds, listMatchingTrackIds } from '@/database/textSearch';
+import { listMatchingArtistIds, listMatchingTrackIds } from '@/database/library/textSearch';
 import type { TrackId } from '@/database/track';
 
 import { normalizeText } from './normalizeText';

@@ -1,5 +1,5 @@
 import type { Database } from '@/database/database';
-import { listPlaylistTracks } from '@/database/playlistTracks';
+import { listPlaylistTracks } from '@/database/playlists/playlistTracks';
 import type { Playlist } from '@/database/schema/playlists';
 import type { DocumentPicker } from '@/services/documentPicker';
 import type { MediaIndex } from '@/services/mediaIndex';

@@ -1,4 +1,4 @@
-import type { PlaylistTrack } from '@/database/playlistTracks';
+import type { PlaylistTrack } from '@/database/playlists/playlistTracks';
 
 import { formatEntryPath } from './entryPath';
 import { M3U_HEADER, NAME_DIRECTIVE } from './parseM3u';

@@ -1,5 +1,5 @@
 import type { Database, Session } from '@/database/database';
-import { getPlaylist, updatePlaylist } from '@/database/playlists';
+import { getPlaylist, updatePlaylist } from '@/database/playlists/playlists';
 import type { Scheduler } from '@/services/scheduler';
 
 export interface PlaylistDependencies {

@@ -7,7 +7,7 @@ import {
   rotatePositions,
   saveItemOrder,
   type ItemPosition,
-} from '@/database/playlistItems';
+} from '@/database/playlists/playlistItems';
 import type { PlaylistItemId } from '@/database/schema/playlistItems';
 import type { TrackId } from '@/database/track';
 

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { getPlaylist, listPlaylists } from '@/database/playlists';
+import { getPlaylist, listPlaylists } from '@/database/playlists/playlists';
 import { playlistItems } from '@/database/schema/playlistItems';
 import { createTestPlaylist, readPlaylists } from '@/test/support/testPlaylists';
 

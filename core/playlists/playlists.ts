@@ -1,13 +1,13 @@
 import { nanoid } from 'nanoid/non-secure';
 
 import { validateName } from '@/core/names';
-import { appendItems } from '@/database/playlistItems';
+import { appendItems } from '@/database/playlists/playlistItems';
 import {
   insertPlaylist,
   listPlaylistNames,
   purgeDeletedPlaylists,
   updatePlaylist,
-} from '@/database/playlists';
+} from '@/database/playlists/playlists';
 import type { Playlist } from '@/database/schema/playlists';
 import type { TrackId } from '@/database/track';
 

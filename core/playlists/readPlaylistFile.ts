@@ -1,6 +1,6 @@
 import { MAX_PLAYLIST_FILE_BYTES } from '@/constants/limits';
 import type { Session } from '@/database/database';
-import { listTrackPaths } from '@/database/playlistTracks';
+import { listTrackPaths } from '@/database/playlists/playlistTracks';
 import type { PickedDocument } from '@/services/documentPicker';
 import type { MediaIndex } from '@/services/mediaIndex';
 

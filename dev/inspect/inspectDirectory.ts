@@ -2,12 +2,12 @@ import { getDirectoryId } from '@/core/library/ids';
 import { searchLibrary } from '@/core/library/search';
 import type { TrackSource } from '@/core/library/trackSource';
 import { DEFAULT_SETTINGS } from '@/core/settings/settings';
-import { getAlbums, listAlbumIds } from '@/database/albums';
-import { getArtists, listArtistIds } from '@/database/artists';
 import type { Session } from '@/database/database';
-import { listSubdirectories } from '@/database/directories';
+import { getAlbums, listAlbumIds } from '@/database/library/albums';
+import { getArtists, listArtistIds } from '@/database/library/artists';
+import { listSubdirectories } from '@/database/library/directories';
+import { getTracks } from '@/database/library/tracks';
 import type { Track } from '@/database/track';
-import { getTracks } from '@/database/tracks';
 import type { PickedDocument } from '@/services/documentPicker';
 import { INTERNAL_VOLUME_ID } from '@/services/mediaIndex';
 

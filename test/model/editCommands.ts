@@ -1,8 +1,8 @@
 import { expect } from 'vitest';
 
 import { addTracks, moveItem, removeItems } from '@/core/playlists/playlistItems';
-import { listPlaylistEntries } from '@/database/playlistTracks';
-import { recordTrackPlay, setTracksFavorite } from '@/database/trackActivity';
+import { recordTrackPlay, setTracksFavorite } from '@/database/library/trackActivity';
+import { listPlaylistEntries } from '@/database/playlists/playlistTracks';
 
 import { isVisible } from './modelFixture';
 

@@ -2,7 +2,7 @@ import { createLibrary } from '@/core/library/createLibrary';
 import { getTrackId } from '@/core/library/ids';
 import { listTrackIds } from '@/core/library/listTrackIds';
 import { DEFAULT_SETTINGS } from '@/core/settings/settings';
-import { getTracks } from '@/database/tracks';
+import { getTracks } from '@/database/library/tracks';
 import { createEmitter } from '@/services/subscription';
 import { createScanStore } from '@/store/scanStore';
 

@@ -1,11 +1,11 @@
 import { gt } from 'drizzle-orm';
 
+import { isTrackAvailable } from '@/database/library/tracks';
 import { albumCredits } from '@/database/schema/albumCredits';
 import { albums } from '@/database/schema/albums';
 import { artists } from '@/database/schema/artists';
 import { directories } from '@/database/schema/directories';
 import { tracks } from '@/database/schema/tracks';
-import { isTrackAvailable } from '@/database/tracks';
 
 /** Every stored value from which a list or a row of the library is read, without ignoredKeys. */
 export async function readLibrarySnapshot(session, ignoredKeys = []) {

@@ -2,9 +2,9 @@ import { isNull } from 'drizzle-orm';
 import { expect } from 'vitest';
 
 import { createPlaylist } from '@/core/playlists/playlists';
-import { listItemIds } from '@/database/playlistItems';
-import { listPlaylists } from '@/database/playlists';
-import { listPlaylistTracks } from '@/database/playlistTracks';
+import { listItemIds } from '@/database/playlists/playlistItems';
+import { listPlaylists } from '@/database/playlists/playlists';
+import { listPlaylistTracks } from '@/database/playlists/playlistTracks';
 import { playlistItems } from '@/database/schema/playlistItems';
 
 import { createTestLibrary } from './fakeLibrary';

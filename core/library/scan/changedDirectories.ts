@@ -1,4 +1,4 @@
-import { listDirectoryFingerprints } from '@/database/directories';
+import { listDirectoryFingerprints } from '@/database/library/directories';
 import type { MediaFile } from '@/services/mediaIndex';
 
 import { hashText } from '../ids';

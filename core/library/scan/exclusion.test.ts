@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
-import { listExcludedDirectoryPaths } from '@/database/excludedDirectories';
-import { setTracksFavorite } from '@/database/trackActivity';
+import { listExcludedDirectoryPaths } from '@/database/library/excludedDirectories';
+import { setTracksFavorite } from '@/database/library/trackActivity';
 import { createTestLibrary } from '@/test/support/fakeLibrary';
 import { flushPromises } from '@/test/support/fakeScheduler';
 import { readLibrarySnapshot } from '@/test/support/librarySnapshot';

@@ -1,11 +1,11 @@
 import type { Session } from '@/database/database';
-import { listSubtreeDirectories } from '@/database/directories';
+import { listSubtreeDirectories } from '@/database/library/directories';
 import {
   deleteExcludedDirectory,
   insertExcludedDirectory,
   listExcludedDirectoryPaths,
-} from '@/database/excludedDirectories';
-import { listStoredTrackIds, setTracksExcluded } from '@/database/scannedTracks';
+} from '@/database/library/excludedDirectories';
+import { listStoredTrackIds, setTracksExcluded } from '@/database/scan/scannedTracks';
 
 import { isWithinDirectory } from '../paths';
 import type { ScanContext } from './scanContext';

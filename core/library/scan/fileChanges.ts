@@ -1,4 +1,8 @@
-import { listStoredFiles, listStoredTrackIds, type StoredFile } from '@/database/scannedTracks';
+import {
+  listStoredFiles,
+  listStoredTrackIds,
+  type StoredFile,
+} from '@/database/scan/scannedTracks';
 import type { TrackId, TrackMove } from '@/database/track';
 
 import { getDirectoryId } from '../ids';

@@ -1,4 +1,4 @@
-import type { FileVersion, NewTrack } from '@/database/scannedTracks';
+import type { FileVersion, NewTrack } from '@/database/scan/scannedTracks';
 import type { TrackId } from '@/database/track';
 
 import { getDirectoryId, getTrackId } from '../ids';

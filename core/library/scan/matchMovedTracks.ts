@@ -1,4 +1,4 @@
-import type { TrackIdentity } from '@/database/movedTracks';
+import type { TrackIdentity } from '@/database/scan/movedTracks';
 import type { TrackId, TrackMove } from '@/database/track';
 
 import { appendValue, type Multimap } from '../multimap';

@@ -3,7 +3,7 @@ import {
   listPendingTracksAfter,
   listPendingTracksAmong,
   type PendingTrack,
-} from '@/database/pendingTracks';
+} from '@/database/scan/pendingTracks';
 import type { TrackId } from '@/database/track';
 
 import { CHUNK_SIZE } from './timeSlicer';

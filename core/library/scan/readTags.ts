@@ -1,4 +1,4 @@
-import { countPendingTracks } from '@/database/pendingTracks';
+import { countPendingTracks } from '@/database/scan/pendingTracks';
 import type { TrackId } from '@/database/track';
 
 import { createPendingQueue } from './pendingQueue';

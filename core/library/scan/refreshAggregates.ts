@@ -1,11 +1,15 @@
-import type { AggregateKind } from '@/database/aggregateIds';
-import { assignAlbums, listAlbumGroupMembers, type AlbumAssignment } from '@/database/albumGroups';
-import { computeAlbumTotals, replaceAlbums, type AlbumTotals } from '@/database/albumTotals';
-import type { Artist } from '@/database/artists';
-import { computeArtistTotals, replaceArtists } from '@/database/artistTotals';
-import { listAlbumArtistIds, replaceAlbumCredits } from '@/database/credits';
 import type { Session } from '@/database/database';
-import { refreshDirectoryTotals } from '@/database/directoryTotals';
+import type { Artist } from '@/database/library/artists';
+import { listAlbumArtistIds, replaceAlbumCredits } from '@/database/library/credits';
+import type { AggregateKind } from '@/database/scan/aggregateIds';
+import {
+  assignAlbums,
+  listAlbumGroupMembers,
+  type AlbumAssignment,
+} from '@/database/scan/albumGroups';
+import { computeAlbumTotals, replaceAlbums, type AlbumTotals } from '@/database/scan/albumTotals';
+import { computeArtistTotals, replaceArtists } from '@/database/scan/artistTotals';
+import { refreshDirectoryTotals } from '@/database/scan/directoryTotals';
 import type { AlbumRow } from '@/database/schema/albums';
 import type { ArtistRow } from '@/database/schema/artists';
 

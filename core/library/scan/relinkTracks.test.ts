@@ -1,9 +1,9 @@
 import { eq } from 'drizzle-orm';
 import { describe, expect, test, vi } from 'vitest';
 
+import { recordTrackPlay, setTracksFavorite } from '@/database/library/trackActivity';
+import { listUnavailableTrackIds } from '@/database/library/tracks';
 import { tracks } from '@/database/schema/tracks';
-import { recordTrackPlay, setTracksFavorite } from '@/database/trackActivity';
-import { listUnavailableTrackIds } from '@/database/tracks';
 import { createTestLibrary } from '@/test/support/fakeLibrary';
 
 const OLD_PATH = 'internal/Old/a.mp3';

@@ -1,14 +1,14 @@
 import type { DataTopic } from '@/database/database';
+import { relinkSavedQueue } from '@/database/playback/savedQueue';
+import { relinkPlaylistItems } from '@/database/playlists/playlistItems';
 import {
   listMoveSourceIds,
   listMoveTargetIds,
   listTrackIdentities,
   mergeTracks,
   type TrackIdentity,
-} from '@/database/movedTracks';
-import { relinkPlaylistItems } from '@/database/playlistItems';
-import { recordReversibleRelinks } from '@/database/reversibleRelinks';
-import { relinkSavedQueue } from '@/database/savedQueue';
+} from '@/database/scan/movedTracks';
+import { recordReversibleRelinks } from '@/database/scan/reversibleRelinks';
 import type { TrackId } from '@/database/track';
 
 import type { TrackRelinks } from '../library';

@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 
 import { createPlaylist } from '@/core/playlists/playlists';
 import { readPlaylistFile } from '@/core/playlists/readPlaylistFile';
-import { recordTrackPlay, setTracksFavorite } from '@/database/trackActivity';
+import { recordTrackPlay, setTracksFavorite } from '@/database/library/trackActivity';
 import { createTestLibrary } from '@/test/support/fakeLibrary';
 import { readLibrarySnapshot } from '@/test/support/librarySnapshot';
 

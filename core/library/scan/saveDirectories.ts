@@ -3,7 +3,7 @@ import {
   insertUnknownDirectories,
   setDirectoryFingerprints,
   type NewDirectory,
-} from '@/database/directories';
+} from '@/database/library/directories';
 import { INTERNAL_VOLUME_ID } from '@/services/mediaIndex';
 
 import { getDirectoryId } from '../ids';

@@ -1,10 +1,10 @@
 import { expect, test } from 'vitest';
 
+import { recordTrackPlay, setTracksFavorite } from '@/database/library/trackActivity';
 import { openDatabase } from '@/database/openDatabase';
-import { appendItems, listPlaylistTrackIds } from '@/database/playlistItems';
-import { insertPlaylist } from '@/database/playlists';
-import { getSavedQueue, saveQueue } from '@/database/savedQueue';
-import { recordTrackPlay, setTracksFavorite } from '@/database/trackActivity';
+import { getSavedQueue, saveQueue } from '@/database/playback/savedQueue';
+import { appendItems, listPlaylistTrackIds } from '@/database/playlists/playlistItems';
+import { insertPlaylist } from '@/database/playlists/playlists';
 import { openTestLibrary } from '@/test/support/fakeLibrary';
 import { createFakeScheduler, FAKE_START_TIME_MS } from '@/test/support/fakeScheduler';
 import { createFakeStorage } from '@/test/support/fakeStorage';

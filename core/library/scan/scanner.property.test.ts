@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { listExcludedDirectoryPaths } from '@/database/excludedDirectories';
+import { listExcludedDirectoryPaths } from '@/database/library/excludedDirectories';
 import { openDatabase } from '@/database/openDatabase';
 import { createTestLibrary, openTestLibrary } from '@/test/support/fakeLibrary';
 import { flushPromises } from '@/test/support/fakeScheduler';

@@ -1,4 +1,4 @@
-import { setScanComplete } from '@/database/lastScan';
+import { setScanComplete } from '@/database/scan/lastScan';
 import { createEmitter } from '@/services/subscription';
 
 import type { Library, TrackRelinks } from '../library';

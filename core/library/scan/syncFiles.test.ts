@@ -1,6 +1,6 @@
 import { describe, expect, test, vi } from 'vitest';
 
-import { setTracksFavorite } from '@/database/trackActivity';
+import { setTracksFavorite } from '@/database/library/trackActivity';
 import { createTestLibrary, openTestLibrary } from '@/test/support/fakeLibrary';
 import { flushPromises } from '@/test/support/fakeScheduler';
 import { createFakeStorage } from '@/test/support/fakeStorage';

@@ -1,8 +1,8 @@
 import type { DataTopic } from '@/database/database';
-import { listExcludedDirectoryPaths } from '@/database/excludedDirectories';
-import { getLastScan, recordIncompleteScan, setScanComplete } from '@/database/lastScan';
-import { revertRelinks } from '@/database/reversibleRelinks';
-import { deleteTracks, updateChangedFiles } from '@/database/scannedTracks';
+import { listExcludedDirectoryPaths } from '@/database/library/excludedDirectories';
+import { getLastScan, recordIncompleteScan, setScanComplete } from '@/database/scan/lastScan';
+import { revertRelinks } from '@/database/scan/reversibleRelinks';
+import { deleteTracks, updateChangedFiles } from '@/database/scan/scannedTracks';
 
 import { findChangedDirectories } from './changedDirectories';
 import { isDirectoryExcluded } from './exclusion';

@@ -1,5 +1,5 @@
-import type { PendingTrack } from '@/database/pendingTracks';
-import { updateReadTracks, type ReadTrack } from '@/database/scannedTracks';
+import type { PendingTrack } from '@/database/scan/pendingTracks';
+import { updateReadTracks, type ReadTrack } from '@/database/scan/scannedTracks';
 import type { TrackId } from '@/database/track';
 import type { AudioMetadata } from '@/services/tagReader';
 

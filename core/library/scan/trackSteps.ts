@@ -1,5 +1,5 @@
 import type { DataTopic, Session } from '@/database/database';
-import { setFileStatus } from '@/database/scannedTracks';
+import { setFileStatus } from '@/database/scan/scannedTracks';
 import type { FileStatus, TrackId } from '@/database/track';
 
 import type { ScanContext } from './scanContext';

@@ -1,6 +1,6 @@
-import { AGGREGATE_KINDS, listAggregateIds } from '@/database/aggregateIds';
 import type { DataTopic, Session } from '@/database/database';
-import { insertTracks, type NewTrack } from '@/database/scannedTracks';
+import { AGGREGATE_KINDS, listAggregateIds } from '@/database/scan/aggregateIds';
+import { insertTracks, type NewTrack } from '@/database/scan/scannedTracks';
 import type { TrackId } from '@/database/track';
 
 import { refreshAggregates, type StaleIds } from './refreshAggregates';

@@ -1,5 +1,5 @@
+import { getTracks } from '@/database/library/tracks';
 import type { Track } from '@/database/track';
-import { getTracks } from '@/database/tracks';
 import type { MediaSessionState } from '@/services/mediaSession';
 
 import type { PlaybackDependencies } from '../playbackDependencies';

@@ -1,7 +1,7 @@
 import { createCoalescedTask } from '@/core/coalescedTask';
 import type { Session } from '@/database/database';
-import { saveCursor } from '@/database/savedCursor';
-import { saveQueue } from '@/database/savedQueue';
+import { saveCursor } from '@/database/playback/savedCursor';
+import { saveQueue } from '@/database/playback/savedQueue';
 
 import type { PlaybackDependencies } from '../playbackDependencies';
 import { getSourceStation } from '../playbackSource';

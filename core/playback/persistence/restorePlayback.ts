@@ -1,10 +1,10 @@
 import type { BrowsableTrackSource } from '@/core/library/trackSource';
+import { getTracks } from '@/database/library/tracks';
+import { getSavedCursor } from '@/database/playback/savedCursor';
+import { getSavedQueue } from '@/database/playback/savedQueue';
 import { getStation } from '@/database/radioStations';
-import { getSavedCursor } from '@/database/savedCursor';
-import { getSavedQueue } from '@/database/savedQueue';
 import type { SavedCursor } from '@/database/schema/savedCursor';
 import type { SavedQueue } from '@/database/schema/savedQueue';
-import { getTracks } from '@/database/tracks';
 
 import type { PlaybackController } from '../playbackController';
 import type { PlaybackDependencies } from '../playbackDependencies';

@@ -1,4 +1,4 @@
-import { recordTrackPlay } from '@/database/trackActivity';
+import { recordTrackPlay } from '@/database/library/trackActivity';
 
 import type { PlaybackDependencies } from '../playbackDependencies';
 

@@ -1,5 +1,5 @@
+import { setTrackDuration } from '@/database/library/tracks';
 import type { Track } from '@/database/track';
-import { setTrackDuration } from '@/database/tracks';
 import type { AudioPlayer } from '@/services/audioPlayer';
 
 import type { PlaybackDependencies } from '../playbackDependencies';

@@ -1,6 +1,6 @@
 import type { TrackRelinks } from '@/core/library/library';
+import { getTracks } from '@/database/library/tracks';
 import type { Track, TrackId } from '@/database/track';
-import { getTracks } from '@/database/tracks';
 
 import type { PlaybackDependencies } from '../playbackDependencies';
 import type { PlaybackState } from '../playbackState';

@@ -1,6 +1,6 @@
 import { createCoalescedTask } from '@/core/coalescedTask';
+import { listShortTrackIds, listUnavailableTrackIds } from '@/database/library/tracks';
 import type { TrackId } from '@/database/track';
-import { listShortTrackIds, listUnavailableTrackIds } from '@/database/tracks';
 
 import type { PlaybackDependencies } from '../playbackDependencies';
 

@@ -1,8 +1,8 @@
 import { eq } from 'drizzle-orm';
 
-import type { Session } from './database';
-import { listValues } from './jsonQueries';
-import { excludedDirectories } from './schema/excludedDirectories';
+import type { Session } from '../database';
+import { excludedDirectories } from '../schema/excludedDirectories';
+import { listValues } from '../sql/jsonQueries';
 
 export function listExcludedDirectoryPaths(session: Session): Promise<string[]> {
   return listValues(

@@ -1,10 +1,10 @@
 import { and, eq, gt, sql, type SQL } from 'drizzle-orm';
 
-import type { Session } from './database';
-import { isInList, jsonObject, listObjects } from './jsonQueries';
-import { directories } from './schema/directories';
-import { tracks, type TrackRow } from './schema/tracks';
-import type { TrackId } from './track';
+import type { Session } from '../database';
+import { directories } from '../schema/directories';
+import { tracks, type TrackRow } from '../schema/tracks';
+import { isInList, jsonObject, listObjects } from '../sql/jsonQueries';
+import type { TrackId } from '../track';
 
 /** A track whose tags have yet to be read. */
 export interface PendingTrack extends Pick<

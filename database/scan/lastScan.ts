@@ -1,5 +1,5 @@
-import type { Session } from './database';
-import { lastScan, type LastScan } from './schema/lastScan';
+import type { Session } from '../database';
+import { lastScan, type LastScan } from '../schema/lastScan';
 
 export async function getLastScan(session: Session): Promise<LastScan | null> {
   return (await session.select().from(lastScan).get()) ?? null;

@@ -1,12 +1,12 @@
 import { and, sql } from 'drizzle-orm';
 
-import type { Album } from './albums';
-import { selectCommonestSpelling } from './commonestSpelling';
-import type { Session } from './database';
-import { jsonEach, jsonObject, listObjects, replaceRows } from './jsonQueries';
-import { albums, type AlbumRow } from './schema/albums';
-import { tracks } from './schema/tracks';
-import { isTrackAvailable } from './tracks';
+import type { Session } from '../database';
+import type { Album } from '../library/albums';
+import { isTrackAvailable } from '../library/tracks';
+import { albums, type AlbumRow } from '../schema/albums';
+import { tracks } from '../schema/tracks';
+import { selectCommonestSpelling } from '../sql/commonestSpelling';
+import { jsonEach, jsonObject, listObjects, replaceRows } from '../sql/jsonQueries';
 
 export interface AlbumTotals extends Omit<Album, 'artistId' | 'isCompilation'> {
   compilationTrackCount: number;

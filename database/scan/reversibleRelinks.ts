@@ -1,12 +1,12 @@
 import { sql, type SQL } from 'drizzle-orm';
 
-import type { Session } from './database';
-import { isInList, jsonEach } from './jsonQueries';
-import { directories } from './schema/directories';
-import { playlistItems } from './schema/playlistItems';
-import { reversibleRelinks } from './schema/reversibleRelinks';
-import { tracks } from './schema/tracks';
-import type { TrackMove } from './track';
+import type { Session } from '../database';
+import { directories } from '../schema/directories';
+import { playlistItems } from '../schema/playlistItems';
+import { reversibleRelinks } from '../schema/reversibleRelinks';
+import { tracks } from '../schema/tracks';
+import { isInList, jsonEach } from '../sql/jsonQueries';
+import type { TrackMove } from '../track';
 
 /** False for a track whose row is kept only so that its relink can be reverted. */
 export const isTrackNotRelinked: SQL = sql`${tracks.id} not in (select ${reversibleRelinks.sourceId} from ${reversibleRelinks})`;

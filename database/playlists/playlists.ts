@@ -1,7 +1,7 @@
 import { and, eq, isNull, lt } from 'drizzle-orm';
 
-import type { Session } from './database';
-import { playlists, type Playlist } from './schema/playlists';
+import type { Session } from '../database';
+import { playlists, type Playlist } from '../schema/playlists';
 
 const isNotDeleted = isNull(playlists.deletedAtMs);
 

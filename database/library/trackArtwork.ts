@@ -1,7 +1,7 @@
-import type { Session } from './database';
-import { isInList } from './jsonQueries';
-import { trackArtwork, type TrackArtwork } from './schema/trackArtwork';
-import type { TrackId } from './track';
+import type { Session } from '../database';
+import { trackArtwork, type TrackArtwork } from '../schema/trackArtwork';
+import { isInList } from '../sql/jsonQueries';
+import type { TrackId } from '../track';
 
 export async function listTrackArtwork(
   session: Session,

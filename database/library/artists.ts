@@ -4,13 +4,13 @@ import type { SortOrder } from '@/constants/sortOrders';
 
 import { ALBUM_TRACK_ORDER, ARTIST_ALBUM_ORDER } from './albums';
 import { selectCredits, selectGuestArtistIds } from './credits';
-import type { Session } from './database';
-import { isInList, listValues } from './jsonQueries';
-import { albums } from './schema/albums';
-import { artists, type ArtistRow } from './schema/artists';
-import { tracks } from './schema/tracks';
-import { listSortedIds, orderByIds } from './sortedIds';
-import type { TrackId } from './track';
+import type { Session } from '../database';
+import { albums } from '../schema/albums';
+import { artists, type ArtistRow } from '../schema/artists';
+import { tracks } from '../schema/tracks';
+import { isInList, listValues } from '../sql/jsonQueries';
+import { listSortedIds, orderByIds } from '../sql/sortedIds';
+import type { TrackId } from '../track';
 
 export type Artist = Omit<ArtistRow, 'nameKey' | 'searchText'>;
 

@@ -2,10 +2,10 @@ import { and, eq, gt, ne, sql, type SQL } from 'drizzle-orm';
 
 import type { SortOrder } from '@/constants/sortOrders';
 
-import type { Session } from './database';
-import { insertRows, jsonEach, jsonObject, listObjects, updateRows } from './jsonQueries';
-import { directories } from './schema/directories';
-import { applyDirection } from './sortedIds';
+import type { Session } from '../database';
+import { directories } from '../schema/directories';
+import { insertRows, jsonEach, jsonObject, listObjects, updateRows } from '../sql/jsonQueries';
+import { applyDirection } from '../sql/sortedIds';
 
 type DirectoryRow = typeof directories.$inferSelect;
 

@@ -1,13 +1,13 @@
 import { and, eq, ne, sql } from 'drizzle-orm';
 
-import { deleteGuestCredits, insertGuestCredits } from './credits';
-import type { Session } from './database';
-import { insertRows, isInList, jsonObject, listObjects, updateRows } from './jsonQueries';
-import type { GuestCredit } from './schema/guestCredits';
-import { reversibleRelinks } from './schema/reversibleRelinks';
-import { tracks, type TrackRow } from './schema/tracks';
-import type { FileStatus, TrackId } from './track';
-import { listTrackIdsWhere } from './tracks';
+import type { Session } from '../database';
+import { deleteGuestCredits, insertGuestCredits } from '../library/credits';
+import { listTrackIdsWhere } from '../library/tracks';
+import type { GuestCredit } from '../schema/guestCredits';
+import { reversibleRelinks } from '../schema/reversibleRelinks';
+import { tracks, type TrackRow } from '../schema/tracks';
+import { insertRows, isInList, jsonObject, listObjects, updateRows } from '../sql/jsonQueries';
+import type { FileStatus, TrackId } from '../track';
 
 /** What a track's tags and path determine. */
 export type TrackDescription = Pick<

@@ -1,13 +1,13 @@
 import { and, eq, isNull, or, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
-import type { Session } from './database';
-import { isInList, jsonEach, jsonObject, listObjects } from './jsonQueries';
+import type { Session } from '../database';
 import { isTrackNotRelinked } from './reversibleRelinks';
 import { deleteTracks } from './scannedTracks';
-import { tracks, type TrackRow } from './schema/tracks';
-import type { TrackId, TrackMove } from './track';
-import { isTrackAvailable, listTrackIdsWhere } from './tracks';
+import { isTrackAvailable, listTrackIdsWhere } from '../library/tracks';
+import { tracks, type TrackRow } from '../schema/tracks';
+import { isInList, jsonEach, jsonObject, listObjects } from '../sql/jsonQueries';
+import type { TrackId, TrackMove } from '../track';
 
 /** The properties of a track by which it is recognized at another path. */
 export type TrackIdentity = Pick<

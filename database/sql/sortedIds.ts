@@ -3,11 +3,11 @@ import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import type { SortDirection } from '@/constants/sortOrders';
 
-import type { Session } from './database';
+import type { Session } from '../database';
 import { listValues } from './jsonQueries';
-import type { albums } from './schema/albums';
-import type { artists } from './schema/artists';
-import type { tracks } from './schema/tracks';
+import type { albums } from '../schema/albums';
+import type { artists } from '../schema/artists';
+import type { tracks } from '../schema/tracks';
 
 interface SortedIdQuery {
   table: typeof tracks | typeof albums | typeof artists;

@@ -2,14 +2,14 @@ import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
 
 import type { SortOrder } from '@/constants/sortOrders';
 
-import type { Session } from './database';
-import { isInList, jsonObject, listObjects, listValues } from './jsonQueries';
-import { albumCredits } from './schema/albumCredits';
-import { albums, type AlbumRow } from './schema/albums';
-import { tracks } from './schema/tracks';
-import { listSortedIds, orderByIds } from './sortedIds';
-import type { TrackId } from './track';
+import type { Session } from '../database';
 import { isTrackAvailable } from './tracks';
+import { albumCredits } from '../schema/albumCredits';
+import { albums, type AlbumRow } from '../schema/albums';
+import { tracks } from '../schema/tracks';
+import { isInList, jsonObject, listObjects, listValues } from '../sql/jsonQueries';
+import { listSortedIds, orderByIds } from '../sql/sortedIds';
+import type { TrackId } from '../track';
 
 export type Album = Omit<AlbumRow, 'titleKey' | 'artistKey'>;
 

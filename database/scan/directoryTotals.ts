@@ -1,11 +1,11 @@
 import { desc, sql } from 'drizzle-orm';
 
-import type { Session } from './database';
-import { isDirectoryOrAncestor } from './directories';
-import { isInList, listObjects } from './jsonQueries';
-import { directories } from './schema/directories';
-import { tracks } from './schema/tracks';
-import { isTrackAvailable } from './tracks';
+import type { Session } from '../database';
+import { isDirectoryOrAncestor } from '../library/directories';
+import { isTrackAvailable } from '../library/tracks';
+import { directories } from '../schema/directories';
+import { tracks } from '../schema/tracks';
+import { isInList, listObjects } from '../sql/jsonQueries';
 
 /**
  * Sums up each directory's non-empty parts: its own tracks, and each subdirectory. A directory with

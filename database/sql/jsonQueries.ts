@@ -2,7 +2,7 @@ import { getTableColumns, is, sql, type SQL, type SQLWrapper } from 'drizzle-orm
 import type { SelectResultFields } from 'drizzle-orm/query-builders/select.types';
 import { SQLiteBoolean, type SQLiteColumn, type SQLiteTable } from 'drizzle-orm/sqlite-core';
 
-import type { Session } from './database';
+import type { Session } from '../database';
 
 // Each bound parameter and each result cell is converted separately between JavaScript and SQLite,
 // and a statement takes at most 32,766 parameters. So lists cross that boundary as one JSON value.

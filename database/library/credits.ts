@@ -1,13 +1,13 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
-import type { Session } from './database';
-import { insertRows, isInList, listValues, type ColumnQuery } from './jsonQueries';
-import { albumCredits, type AlbumCredit } from './schema/albumCredits';
-import { guestCredits, type GuestCredit } from './schema/guestCredits';
-import { tracks } from './schema/tracks';
-import type { TrackId } from './track';
+import type { Session } from '../database';
 import { isTrackAvailable } from './tracks';
+import { albumCredits, type AlbumCredit } from '../schema/albumCredits';
+import { guestCredits, type GuestCredit } from '../schema/guestCredits';
+import { tracks } from '../schema/tracks';
+import { insertRows, isInList, listValues, type ColumnQuery } from '../sql/jsonQueries';
+import type { TrackId } from '../track';
 
 /**
  * A subquery with one row for each way in which an available track belongs to a selected artist:

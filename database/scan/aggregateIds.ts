@@ -1,11 +1,11 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
-import { selectGuestArtistIds } from './credits';
-import type { Session } from './database';
-import { getObject, isInList, jsonArray, jsonObject } from './jsonQueries';
-import { tracks } from './schema/tracks';
-import type { TrackId } from './track';
+import type { Session } from '../database';
+import { selectGuestArtistIds } from '../library/credits';
+import { tracks } from '../schema/tracks';
+import { getObject, isInList, jsonArray, jsonObject } from '../sql/jsonQueries';
+import type { TrackId } from '../track';
 
 /** The kinds of data that are derived from sets of tracks. */
 export const AGGREGATE_KINDS = ['directories', 'albumGroups', 'albums', 'artists'] as const;

@@ -1,7 +1,7 @@
-import type { Session } from './database';
+import type { Session } from '../database';
 import { getSavedCursor, saveCursor } from './savedCursor';
-import { savedQueue, type SavedQueue } from './schema/savedQueue';
-import type { TrackId } from './track';
+import { savedQueue, type SavedQueue } from '../schema/savedQueue';
+import type { TrackId } from '../track';
 
 export async function getSavedQueue(session: Session): Promise<SavedQueue | null> {
   return (await session.select().from(savedQueue).get()) ?? null;

@@ -1,14 +1,14 @@
 import { and, count, eq, min, sql } from 'drizzle-orm';
 
-import type { Session } from './database';
-import { jsonObject, listObjects, listValues } from './jsonQueries';
+import type { Session } from '../database';
 import { isInPlaylist } from './playlistItems';
-import { isTrackNotRelinked } from './reversibleRelinks';
-import { directories } from './schema/directories';
-import { playlistItems, type PlaylistItemId } from './schema/playlistItems';
-import { tracks } from './schema/tracks';
-import type { Track, TrackId } from './track';
-import { isTrackAvailable, trackPath } from './tracks';
+import { isTrackAvailable, trackPath } from '../library/tracks';
+import { isTrackNotRelinked } from '../scan/reversibleRelinks';
+import { directories } from '../schema/directories';
+import { playlistItems, type PlaylistItemId } from '../schema/playlistItems';
+import { tracks } from '../schema/tracks';
+import { jsonObject, listObjects, listValues } from '../sql/jsonQueries';
+import type { Track, TrackId } from '../track';
 
 export type PlaylistEntry = [itemId: PlaylistItemId, trackId: TrackId];
 

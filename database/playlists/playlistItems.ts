@@ -1,11 +1,18 @@
 import { and, between, eq, isNull, lt, sql, type SQL } from 'drizzle-orm';
 
-import type { Session } from './database';
-import { insertRows, isInList, jsonEach, jsonObject, listObjects, listValues } from './jsonQueries';
-import { playlistItems, type PlaylistItemId } from './schema/playlistItems';
-import { tracks } from './schema/tracks';
-import type { TrackId } from './track';
-import { isTrackAvailable } from './tracks';
+import type { Session } from '../database';
+import { isTrackAvailable } from '../library/tracks';
+import { playlistItems, type PlaylistItemId } from '../schema/playlistItems';
+import { tracks } from '../schema/tracks';
+import {
+  insertRows,
+  isInList,
+  jsonEach,
+  jsonObject,
+  listObjects,
+  listValues,
+} from '../sql/jsonQueries';
+import type { TrackId } from '../track';
 
 const { id, trackId, position, removedAtMs } = playlistItems;
 

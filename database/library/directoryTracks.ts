@@ -3,14 +3,20 @@ import { and, eq } from 'drizzle-orm';
 import type { SortOrder } from '@/constants/sortOrders';
 
 import { ALBUM_TRACK_ORDER } from './albums';
-import type { Session } from './database';
+import type { Session } from '../database';
 import { getDirectoryOrder, hasTracks, isInSubtree } from './directories';
-import { jsonArray, jsonObject, listObjects, listValues, type ColumnQuery } from './jsonQueries';
-import { directories } from './schema/directories';
-import { tracks } from './schema/tracks';
-import { applyDirection } from './sortedIds';
-import type { TrackId } from './track';
 import { isTrackAvailable } from './tracks';
+import { directories } from '../schema/directories';
+import { tracks } from '../schema/tracks';
+import {
+  jsonArray,
+  jsonObject,
+  listObjects,
+  listValues,
+  type ColumnQuery,
+} from '../sql/jsonQueries';
+import { applyDirection } from '../sql/sortedIds';
+import type { TrackId } from '../track';
 
 export interface DirectoryNode {
   id: number;

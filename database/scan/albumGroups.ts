@@ -1,10 +1,10 @@
 import { and, sql } from 'drizzle-orm';
 
-import type { Session } from './database';
-import { isInList, jsonObject, listObjects, updateRows } from './jsonQueries';
-import { tracks, type TrackRow } from './schema/tracks';
-import type { TrackId } from './track';
-import { isTrackAvailable } from './tracks';
+import type { Session } from '../database';
+import { isTrackAvailable } from '../library/tracks';
+import { tracks, type TrackRow } from '../schema/tracks';
+import { isInList, jsonObject, listObjects, updateRows } from '../sql/jsonQueries';
+import type { TrackId } from '../track';
 
 export type AlbumAssignment = Pick<TrackRow, 'id' | 'albumId' | 'resolvedAlbumArtist'>;
 

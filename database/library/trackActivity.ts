@@ -1,9 +1,9 @@
 import { and, desc, eq, gte, isNotNull, sql } from 'drizzle-orm';
 
-import type { Session } from './database';
-import { isInList, listValues } from './jsonQueries';
-import { tracks } from './schema/tracks';
-import type { TrackId } from './track';
+import type { Session } from '../database';
+import { tracks } from '../schema/tracks';
+import { isInList, listValues } from '../sql/jsonQueries';
+import type { TrackId } from '../track';
 import { isTrackAvailable } from './tracks';
 
 export async function setTracksFavorite(

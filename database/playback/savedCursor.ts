@@ -1,5 +1,5 @@
-import type { Session } from './database';
-import { savedCursor, type SavedCursor } from './schema/savedCursor';
+import type { Session } from '../database';
+import { savedCursor, type SavedCursor } from '../schema/savedCursor';
 
 export async function getSavedCursor(session: Session): Promise<SavedCursor | null> {
   return (await session.select().from(savedCursor).get()) ?? null;

@@ -2,14 +2,14 @@ import { and, eq, isNull, lt, sql, type SQL } from 'drizzle-orm';
 
 import type { SortOrder } from '@/constants/sortOrders';
 
-import type { Session } from './database';
+import type { Session } from '../database';
 import { isDirectoryOrAncestor } from './directories';
-import { isInList, jsonEach, listValues } from './jsonQueries';
-import { albums } from './schema/albums';
-import { directories } from './schema/directories';
-import { tracks } from './schema/tracks';
-import { listSortedIds, orderByIds } from './sortedIds';
-import type { Track, TrackId } from './track';
+import { albums } from '../schema/albums';
+import { directories } from '../schema/directories';
+import { tracks } from '../schema/tracks';
+import { isInList, jsonEach, listValues } from '../sql/jsonQueries';
+import { listSortedIds, orderByIds } from '../sql/sortedIds';
+import type { Track, TrackId } from '../track';
 
 /** Has literals, not parameters, so that SQLite can match it to the partial indexes. */
 export const isTrackAvailable: SQL = sql`(${tracks.fileStatus} = 'present' and ${tracks.isExcluded} = 0)`;

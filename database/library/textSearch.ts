@@ -2,11 +2,11 @@ import { and, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import { ARTIST_SORT_COLUMNS } from './artists';
-import type { Session } from './database';
-import { artists } from './schema/artists';
-import { tracks } from './schema/tracks';
-import { listSortedIds } from './sortedIds';
-import type { TrackId } from './track';
+import type { Session } from '../database';
+import { artists } from '../schema/artists';
+import { tracks } from '../schema/tracks';
+import { listSortedIds } from '../sql/sortedIds';
+import type { TrackId } from '../track';
 import { isTrackAvailable, TRACK_SORT_COLUMNS } from './tracks';
 
 /** instr has no wildcards, so `%` and `_` are ordinary characters. */

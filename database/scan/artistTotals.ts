@@ -1,11 +1,11 @@
 import { sql } from 'drizzle-orm';
 
-import type { Artist } from './artists';
-import { selectCommonestSpelling } from './commonestSpelling';
-import { selectCredits } from './credits';
-import type { Session } from './database';
-import { isInList, jsonObject, listObjects, replaceRows } from './jsonQueries';
-import { artists, type ArtistRow } from './schema/artists';
+import type { Session } from '../database';
+import type { Artist } from '../library/artists';
+import { selectCredits } from '../library/credits';
+import { artists, type ArtistRow } from '../schema/artists';
+import { selectCommonestSpelling } from '../sql/commonestSpelling';
+import { isInList, jsonObject, listObjects, replaceRows } from '../sql/jsonQueries';
 
 /** Sums up the available tracks of each artist. An artist without any is left out. */
 export function computeArtistTotals(
