@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet } from 'react-native';
 
 import { SPACING } from '@/constants/tokens';
-import { MISMATCH_CAUSES, type UnmatchedEntry } from '@/core/playlists/matchEntries';
+import { MISMATCH_CAUSES, type UnmatchedEntry } from '@/core/playlists/entryMatcher';
 
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';

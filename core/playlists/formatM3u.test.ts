@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
+import { createEntryMatcher } from './entryMatcher';
 import { formatM3u } from './formatM3u';
-import { matchEntries } from './matchEntries';
 import { parseM3u } from './parseM3u';
 
 const TRACK = { path: 'internal/Rock/a.mp3', title: 'Atlas', artist: 'Río', durationMs: 61_600 };
@@ -64,10 +64,7 @@ describe('formatM3u', () => {
           }));
           const { entries } = parseM3u(formatM3u(title, tracks, getSystemPath));
 
-          expect(matchEntries(entries, tracks)).toEqual({
-            trackIds: [...paths.keys()],
-            unmatchedEntries: [],
-          });
+          expect(entries.map(createEntryMatcher(tracks))).toEqual([...paths.keys()]);
         },
       ),
       { seed: 4, numRuns: 1000 },

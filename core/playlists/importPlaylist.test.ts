@@ -66,6 +66,13 @@ describe('importPlaylist', () => {
     expect(document.readBytes).not.toHaveBeenCalled();
   });
 
+  it('refuses a file that cannot be read', async () => {
+    const fixture = await createTestPlaylist('');
+    const document = { ...createDocument(''), readBytes: () => Promise.reject(new Error('EIO')) };
+
+    expect(await importPlaylist(fixture, document)).toEqual({ refusal: 'unreadable' });
+  });
+
   it('imports an export unchanged, with its name and its unavailable tracks', async () => {
     const fixture = await createTestPlaylist('CABA');
     const shareDocument = vi.fn();

@@ -2,7 +2,7 @@ import type { Playlist } from '@/database/schema/playlists';
 import type { PickedDocument } from '@/services/documentPicker';
 import type { MediaIndex } from '@/services/mediaIndex';
 
-import type { MatchedEntries } from './matchEntries';
+import type { MatchedEntries } from './entryMatcher';
 import type { PlaylistDependencies } from './playlistEdit';
 import { createPlaylist } from './playlists';
 import { readPlaylistFile, type PlaylistFileRefusal } from './readPlaylistFile';
@@ -16,7 +16,10 @@ export async function importPlaylist(
   { database, scheduler, mediaIndex }: PlaylistDependencies & { mediaIndex: MediaIndex },
   document: PickedDocument,
 ): Promise<ImportReport | { refusal: PlaylistFileRefusal }> {
-  const content = await readPlaylistFile({ session: database.session, mediaIndex }, document);
+  const content = await readPlaylistFile(
+    { session: database.session, mediaIndex, scheduler },
+    document,
+  );
   if ('refusal' in content) return content;
 
   const { name, trackIds, unmatchedEntries } = content;

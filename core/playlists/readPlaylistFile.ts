@@ -1,29 +1,40 @@
 import { MAX_PLAYLIST_FILE_BYTES } from '@/constants/limits';
+import { createTimeSlicer } from '@/core/library/scan/timeSlicer';
 import type { Session } from '@/database/database';
 import { listTrackPaths } from '@/database/playlists/playlistTracks';
 import type { PickedDocument } from '@/services/documentPicker';
 import type { MediaIndex } from '@/services/mediaIndex';
+import type { Scheduler } from '@/services/scheduler';
 
-import { matchEntries, type MatchedEntries } from './matchEntries';
+import { createEntryMatcher, type MatchedEntries } from './entryMatcher';
 import { parseM3u, type M3uRefusal } from './parseM3u';
 
 /** `notText`: binary data, or text in UTF-16. */
-export type PlaylistFileRefusal = M3uRefusal | 'tooLarge' | 'notText';
+export type PlaylistFileRefusal = M3uRefusal | 'tooLarge' | 'unreadable' | 'notText';
 
 export interface PlaylistFileContent extends MatchedEntries {
   /** The name that the file declares, else its own without the extension. */
   name: string;
 }
 
+interface ReadDependencies {
+  session: Session;
+  mediaIndex: Pick<MediaIndex, 'getSystemPath'>;
+  scheduler: Scheduler;
+}
+
 const EXTENSION_PATTERN = /(?!^)\.[^.]*$/;
 
 export async function readPlaylistFile(
-  { session, mediaIndex }: { session: Session; mediaIndex: Pick<MediaIndex, 'getSystemPath'> },
+  { session, mediaIndex, scheduler }: ReadDependencies,
   document: PickedDocument,
 ): Promise<PlaylistFileContent | { refusal: PlaylistFileRefusal }> {
   if (document.sizeBytes > MAX_PLAYLIST_FILE_BYTES) return { refusal: 'tooLarge' };
 
-  const text = new TextDecoder().decode(await document.readBytes());
+  const bytes = await document.readBytes().catch(() => null);
+  if (bytes === null) return { refusal: 'unreadable' };
+
+  const text = new TextDecoder().decode(bytes);
   if (text.includes('\0')) return { refusal: 'notText' };
 
   const playlist = parseM3u(text);
@@ -35,8 +46,16 @@ export async function readPlaylistFile(
     systemPath: mediaIndex.getSystemPath(path),
     isAvailable: isAvailable === 1,
   }));
-  return {
+  const matchEntry = createEntryMatcher(tracks);
+  const content: PlaylistFileContent = {
     name: playlist.name ?? document.fileName.replace(EXTENSION_PATTERN, ''),
-    ...matchEntries(playlist.entries, tracks),
+    trackIds: [],
+    unmatchedEntries: [],
   };
+  await createTimeSlicer(scheduler).forEachItem(playlist.entries, (entry) => {
+    const match = matchEntry(entry);
+    if (typeof match === 'number') content.trackIds.push(match);
+    else content.unmatchedEntries.push({ entry, cause: match });
+  });
+  return content;
 }

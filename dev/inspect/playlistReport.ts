@@ -23,6 +23,7 @@ export interface PlaylistReport {
 const REFUSAL_MESSAGES: Record<PlaylistFileRefusal, string> = {
   tooLarge: `is larger than ${MAX_PLAYLIST_FILE_BYTES / BYTES_PER_MEGABYTE} MB`,
   tooManyEntries: `has more than ${MAX_PLAYLIST_FILE_ENTRY_COUNT.toLocaleString('en')} entries`,
+  unreadable: 'cannot be read',
   notText: 'is not UTF-8 text',
   notPlaylist: 'is not an M3U playlist',
   noEntries: 'has no entries',

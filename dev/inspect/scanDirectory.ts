@@ -2,7 +2,7 @@ import { createLibrary } from '@/core/library/createLibrary';
 import type { Session } from '@/database/database';
 import { openDatabase } from '@/database/openDatabase';
 import type { MediaIndex } from '@/services/mediaIndex';
-import { createTimerScheduler } from '@/services/scheduler';
+import { createTimerScheduler, type Scheduler } from '@/services/scheduler';
 import { createEmitter } from '@/services/subscription';
 import { createScanStore } from '@/store/scanStore';
 
@@ -14,12 +14,14 @@ import { createNodeTagReader } from '../node/tagReader';
 export interface ScannedDirectory {
   session: Session;
   mediaIndex: MediaIndex;
+  scheduler: Scheduler;
 }
 
 /** Runs the app's scan of musicDirectory into an in-memory database. */
 export async function scanDirectory(musicDirectory: string): Promise<ScannedDirectory> {
   const database = await openDatabase(createNodeDatabaseFile());
   const mediaIndex = createNodeMediaIndex(musicDirectory);
+  const scheduler = createTimerScheduler();
   const errors: unknown[] = [];
   let hasFailed = false;
 
@@ -27,7 +29,7 @@ export async function scanDirectory(musicDirectory: string): Promise<ScannedDire
     database,
     mediaIndex,
     tagReader: createNodeTagReader(musicDirectory),
-    scheduler: createTimerScheduler(),
+    scheduler,
     appLifecycle: createEmitter(),
     scanStore: createScanStore(),
     errorReporter: {
@@ -38,5 +40,5 @@ export async function scanDirectory(musicDirectory: string): Promise<ScannedDire
 
   if (hasFailed) throw new CommandError(`the scan failed: ${String(errors.at(-1))}`);
   for (const error of errors) console.error(`Warning: skipped unreadable files: ${String(error)}`);
-  return { session: database.session, mediaIndex };
+  return { session: database.session, mediaIndex, scheduler };
 }

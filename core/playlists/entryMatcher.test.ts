@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { matchEntries } from './matchEntries';
+import { createEntryMatcher } from './entryMatcher';
 
 const CAFE_PATH = 'internal/Music/Río Lento/01 Café.mp3';
 
@@ -15,11 +15,11 @@ function createTracks(paths, unavailablePaths = []) {
 
 /** Returns the matched library path, else the cause. */
 function matchEntry(entry, paths, unavailablePaths?) {
-  const result = matchEntries([entry], createTracks(paths, unavailablePaths));
-  return paths[result.trackIds[0]] ?? result.unmatchedEntries[0].cause;
+  const match = createEntryMatcher(createTracks(paths, unavailablePaths))(entry);
+  return paths[match] ?? match;
 }
 
-describe('matchEntries', () => {
+describe('createEntryMatcher', () => {
   it.each([
     '/storage/emulated/0/Music/Río Lento/01 Café.mp3',
     '/Users/sam/Music/Río Lento/01 Café.mp3',
@@ -104,18 +104,18 @@ describe('matchEntries', () => {
     expect(matchEntry('Rock/a.mp3', paths, [paths[0]])).toBe(paths[1]);
   });
 
-  it('keeps the order and repeats, and lists each unmatched entry with its cause', () => {
+  it('returns a track id or the cause of the mismatch', () => {
     const tracks = createTracks(['internal/a.mp3', 'internal/b.mp3', CAFE_PATH]);
     const entries = ['b.mp3', 'c.mp3', 'a.mp3', '01 Caf\ufffd.mp3', 'HTTP://radio/a.mp3', 'b.mp3'];
 
-    expect(matchEntries(entries, tracks)).toEqual({
-      trackIds: [1, 0, 1],
-      unmatchedEntries: [
-        { entry: 'c.mp3', cause: 'notFound' },
-        { entry: '01 Caf\ufffd.mp3', cause: 'notUtf8' },
-        { entry: 'HTTP://radio/a.mp3', cause: 'stream' },
-      ],
-    });
+    expect(entries.map(createEntryMatcher(tracks))).toEqual([
+      1,
+      'notFound',
+      0,
+      'notUtf8',
+      'stream',
+      1,
+    ]);
   });
 
   it('matches each of 10,000 files that share their name and parent directory', () => {
@@ -123,6 +123,6 @@ describe('matchEntries', () => {
     const tracks = createTracks(albums.map((album) => `internal/${album}/CD1/01.mp3`));
     const entries = albums.map((album) => `C:\\Rips\\${album}\\CD1\\01.mp3`);
 
-    expect(matchEntries(entries, tracks).trackIds).toEqual(tracks.map((track) => track.id));
+    expect(entries.map(createEntryMatcher(tracks))).toEqual(tracks.map((track) => track.id));
   });
 });

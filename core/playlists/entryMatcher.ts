@@ -20,26 +20,17 @@ export interface MatchedEntries {
 /** TextDecoder's substitute for bytes that are not UTF-8. */
 const REPLACEMENT_CHARACTER = '\ufffd';
 
-export function matchEntries(
-  entries: readonly string[],
+export function createEntryMatcher(
   tracks: readonly MatchableTrack[],
-): MatchedEntries {
+): (entry: string) => TrackId | MismatchCause {
   const matchPath = createPathMatcher(tracks);
 
-  function matchEntry(entry: string): TrackId | MismatchCause {
+  return (entry) => {
     if (isStreamUrl(entry)) return 'stream';
     const matches = listEntryPaths(entry).map(matchPath);
     const trackId = matches.find((match) => typeof match === 'number');
     if (trackId !== undefined) return trackId;
     if (entry.includes(REPLACEMENT_CHARACTER)) return 'notUtf8';
     return matches.includes('ambiguous') ? 'ambiguous' : 'notFound';
-  }
-
-  const result: MatchedEntries = { trackIds: [], unmatchedEntries: [] };
-  for (const entry of entries) {
-    const match = matchEntry(entry);
-    if (typeof match === 'number') result.trackIds.push(match);
-    else result.unmatchedEntries.push({ entry, cause: match });
-  }
-  return result;
+  };
 }
