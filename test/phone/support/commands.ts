@@ -25,3 +25,6 @@ export function createTemporaryDirectory() {
   afterAll(() => rmSync(directoryPath, { recursive: true }));
   return directoryPath;
 }
+
+/** npm has no Hermes compiler or VM for Linux on Arm. */
+export const HAS_HERMES_BINARIES = process.platform !== 'linux' || process.arch === 'x64';
