@@ -6,10 +6,19 @@ import { BottomBars } from '@/components/navigation/BottomBars';
 import { ScreenFrame } from '@/components/navigation/ScreenFrame';
 import { SlideUpFrame } from '@/components/navigation/SlideUpFrame';
 import { Backdrop } from '@/components/ui/Backdrop';
+import { FocusScope } from '@/components/ui/FocusScope';
+
+function RouteFocusScope({ children }: PropsWithChildren): ReactElement {
+  return <FocusScope isActive={useIsFocused()}>{children}</FocusScope>;
+}
 
 /** A route with bars stays visible beneath Now Playing, where it must not take the focus. */
 function BarsBackdrop({ children }: PropsWithChildren): ReactElement {
-  return <Backdrop inert={!useIsFocused()}>{children}</Backdrop>;
+  return (
+    <Backdrop inert={!useIsFocused()}>
+      <RouteFocusScope>{children}</RouteFocusScope>
+    </Backdrop>
+  );
 }
 
 /** `visibility` keeps a hidden tab's layout, so returning to it lays out and renders no row. */
@@ -18,11 +27,19 @@ function TabScene({ children }: PropsWithChildren): ReactElement {
 }
 
 export function renderScreen({ children }: PropsWithChildren): ReactElement {
-  return <ScreenFrame>{children}</ScreenFrame>;
+  return (
+    <ScreenFrame>
+      <RouteFocusScope>{children}</RouteFocusScope>
+    </ScreenFrame>
+  );
 }
 
 export function renderScreenAboveBars({ children }: PropsWithChildren): ReactElement {
-  return <ScreenFrame isAboveBars>{children}</ScreenFrame>;
+  return (
+    <ScreenFrame isAboveBars>
+      <RouteFocusScope>{children}</RouteFocusScope>
+    </ScreenFrame>
+  );
 }
 
 export function renderTabs({ children }: PropsWithChildren): ReactElement {
@@ -47,7 +64,11 @@ export function renderScreenWithMiniPlayer(props: PropsWithChildren): ReactEleme
 }
 
 export function renderSlidingScreen({ children }: PropsWithChildren): ReactElement {
-  return <SlideUpFrame>{children}</SlideUpFrame>;
+  return (
+    <SlideUpFrame>
+      <RouteFocusScope>{children}</RouteFocusScope>
+    </SlideUpFrame>
+  );
 }
 
 const styles = StyleSheet.create({

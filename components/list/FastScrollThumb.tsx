@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type BrowserKeyEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   clamp,
@@ -13,7 +13,9 @@ import Animated, {
   withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
+import { listControls, moveFocusTo } from '@/components/ui/browserFocus';
 import { createThemedStyles } from '@/components/ui/createThemedStyles';
 import { getSliderProps } from '@/components/ui/getSliderProps';
 import { RADIUS, SIZES } from '@/constants/tokens';
@@ -36,6 +38,15 @@ const IDLE_OPACITY = 0.4;
 /** Keyboards and screen readers cross the list in this many steps. */
 const STEP_COUNT = 20;
 
+/** The list keeps its first rows mounted, so the default tab order would undo a jump. */
+function focusFirstVisibleRow(): boolean {
+  const viewport = (document.activeElement as HTMLElement).offsetParent?.parentElement;
+  if (!viewport) return false;
+  const { top } = viewport.getBoundingClientRect();
+  const [, ...rowControls] = listControls(viewport);
+  return moveFocusTo(rowControls.find((control) => control.getBoundingClientRect().top >= top));
+}
+
 export function FastScrollThumb({
   scrollOffset,
   contentHeight,
@@ -45,6 +56,7 @@ export function FastScrollThumb({
 }: FastScrollThumbProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const [currentStep, setCurrentStep] = useState(0);
   const [lastJump, setLastJump] = useState({ step: 0, label: '' });
   const maxOffset = contentHeight - viewportHeight;
   const travelHeight = viewportHeight - THUMB_SIZE;
@@ -56,18 +68,33 @@ export function FastScrollThumb({
     const clampedProgress = clamp(targetProgress, 0, 1);
     const offset = clampedProgress * maxOffset;
     onScrollTo(offset);
-    setLastJump({ step: clampedProgress * STEP_COUNT, label: await getLabel(offset) });
+    setLastJump({ step: Math.round(clampedProgress * STEP_COUNT), label: await getLabel(offset) });
   }
 
   const { gesture, isDragging } = useThumbDrag({ travelHeight, progress, onDrag: jumpTo });
-  const sliderProps = getSliderProps({
-    label: t('library.fastScroll'),
-    value: lastJump.step,
-    valueText: lastJump.label,
-    range: { min: 0, max: STEP_COUNT },
-    onCommit: (step) => jumpTo(step / STEP_COUNT),
-  });
+  const sliderProps = getSliderProps(
+    {
+      label: t('library.fastScroll'),
+      value: currentStep,
+      valueText: lastJump.step === currentStep ? lastJump.label : '',
+      range: { min: 0, max: STEP_COUNT },
+      onCommit: (step) => {
+        setCurrentStep(step);
+        void jumpTo(step / STEP_COUNT);
+      },
+    },
+    'down',
+  );
+  const handleTabKey = (event: BrowserKeyEvent): void => {
+    if (event.key === 'Tab' && !event.shiftKey && focusFirstVisibleRow()) event.preventDefault();
+  };
 
+  useAnimatedReaction(
+    () => Math.round(progress.get() * STEP_COUNT),
+    (step, previousStep) => {
+      if (step !== previousStep) scheduleOnRN(setCurrentStep, step);
+    },
+  );
   useAnimatedReaction(
     () => scrollOffset.get(),
     (offset, previousOffset) => {
@@ -86,7 +113,11 @@ export function FastScrollThumb({
   return (
     <>
       <GestureDetector gesture={gesture}>
-        <Animated.View {...sliderProps} style={[styles.thumb, thumbStyle]}>
+        <Animated.View
+          {...sliderProps}
+          onKeyDownCapture={handleTabKey}
+          style={[styles.thumb, thumbStyle]}
+        >
           <View style={styles.bar} />
         </Animated.View>
       </GestureDetector>

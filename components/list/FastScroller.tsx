@@ -7,7 +7,7 @@ import { useMeasuredHeight } from './useMeasuredHeight';
 /** A list shorter than this many viewports is crossed in one fling. */
 const MIN_VIEWPORT_COUNT = 3;
 
-/** Covers its parent, which also holds the list. */
+/** Covers its parent. It precedes the list there, so that the focus reaches it before the rows. */
 export function FastScroller(
   thumbProps: Omit<FastScrollThumbProps, 'viewportHeight'>,
 ): ReactElement {
@@ -23,5 +23,5 @@ export function FastScroller(
 }
 
 const styles = StyleSheet.create({
-  overlay: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  overlay: { position: 'absolute', inset: 0, zIndex: 1, pointerEvents: 'box-none' },
 });

@@ -25,7 +25,7 @@ export function Tile({ title, caption, artwork, width, ...pressProps }: TileProp
     <PressableSurface
       aria-label={joinDetails([title, caption], ', ')}
       radius={RADIUS.card}
-      style={{ width }}
+      style={[styles.tile, { width }]}
       {...pressProps}
     >
       {artwork}
@@ -40,5 +40,7 @@ export function Tile({ title, caption, artwork, width, ...pressProps }: TileProp
 }
 
 const styles = StyleSheet.create({
+  // The artwork would cover a focus ring inside the tile.
+  tile: { alignSelf: 'flex-start', outlineOffset: SPACING.xs },
   title: { marginTop: SPACING.sm },
 });

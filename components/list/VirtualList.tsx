@@ -50,6 +50,12 @@ export function VirtualList({
 
   return (
     <View style={styles.container}>
+      <FastScroller
+        scrollOffset={scrollOffset}
+        contentHeight={layout.contentHeight + SPACING.sm}
+        onScrollTo={scrollTo}
+        getLabel={(offset) => getScrollLabel(layout, offset)}
+      />
       <VirtualizedList<RowLayout>
         ref={listRef}
         data={layout}
@@ -69,12 +75,6 @@ export function VirtualList({
         refreshControl={refreshControl}
         contentContainerStyle={styles.content}
         {...scrollHandlers}
-      />
-      <FastScroller
-        scrollOffset={scrollOffset}
-        contentHeight={layout.contentHeight + SPACING.sm}
-        onScrollTo={scrollTo}
-        getLabel={(offset) => getScrollLabel(layout, offset)}
       />
     </View>
   );

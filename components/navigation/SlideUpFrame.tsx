@@ -23,7 +23,12 @@ export function SlideUpFrame({ children }: PropsWithChildren): ReactElement {
   }, [navigation, removalAction]);
 
   return (
-    <View style={[styles.frame, removalAction && styles.closing]} inert={removalAction !== null}>
+    <View
+      style={[styles.frame, removalAction && styles.closing]}
+      inert={removalAction !== null}
+      onAccessibilityEscape={navigation.goBack}
+      onKeyDownCapture={({ key }) => key === 'Escape' && navigation.goBack()}
+    >
       <Animated.View style={[styles.frame, slideStyle]}>{children}</Animated.View>
     </View>
   );

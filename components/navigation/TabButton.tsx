@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { PressableSurface } from '@/components/ui/PressableSurface';
@@ -20,7 +20,8 @@ export function TabButton({ icon, label, isSelected, onPress }: TabButtonProps):
 
   return (
     <PressableSurface
-      role="tab"
+      // VoiceOver speaks no role for `tab`.
+      role={Platform.OS === 'ios' ? 'button' : 'tab'}
       aria-label={label}
       aria-selected={isSelected}
       radius={RADIUS.card}

@@ -8,6 +8,7 @@ import { Icon, type IconName } from './Icon';
 import { ProgressLine } from './ProgressLine';
 import { Surface } from './Surface';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 interface BannerProps {
   message: string;
@@ -20,6 +21,8 @@ interface BannerProps {
 }
 
 export function Banner({ message, icon, detail, progress, action }: BannerProps): ReactElement {
+  useAnnouncement(message);
+
   return (
     <Surface radius={RADIUS.tile} style={styles.banner}>
       <View style={[styles.content, action && styles.withAction]}>

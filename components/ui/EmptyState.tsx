@@ -34,7 +34,14 @@ export function EmptyState({
       <Surface tone="primaryContainer" radius={RADIUS.sheet} style={styles.iconTile}>
         <Icon name={icon} size={40} color="onPrimaryContainer" />
       </Surface>
-      <Text role="heading" aria-level={2} variant="detailTitle" isCentered style={styles.text}>
+      <Text
+        accessibilityLiveRegion="polite"
+        role="heading"
+        aria-level={2}
+        variant="detailTitle"
+        isCentered
+        style={styles.text}
+      >
         {title}
       </Text>
       {message ? (

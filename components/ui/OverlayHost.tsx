@@ -6,14 +6,15 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { DURATIONS_MS } from '@/constants/tokens';
 import { OverlayContext, type OverlayController } from '@/contexts/OverlayContext';
 import { OverlayPhaseContext } from '@/contexts/OverlayPhaseContext';
 
+import { FocusScope } from './FocusScope';
 import { SnackbarHost } from './SnackbarHost';
-import { useFocusStack } from './useFocusStack';
+import { useRegionShortcut } from './useRegionShortcut';
 
 interface Overlay {
   id: number;
@@ -30,7 +31,7 @@ export function OverlayHost({ children }: PropsWithChildren): ReactElement {
   const nextId = useRef(0);
   const openOverlays = overlays.filter(({ isClosing }) => !isClosing);
   const isCovered = openOverlays.length > 0;
-  const releaseFocus = useFocusStack(openOverlays.length);
+  useRegionShortcut();
 
   const controller = useMemo<OverlayController>(
     () => ({
@@ -44,18 +45,23 @@ export function OverlayHost({ children }: PropsWithChildren): ReactElement {
           setTimeout(remove, DURATIONS_MS.exit);
         };
         const overlay = { id, content: renderOverlay(close), isClosing: false };
-        releaseFocus();
+        Keyboard.dismiss();
         setOverlays((all) => [...all, overlay]);
       },
     }),
-    [releaseFocus],
+    [],
   );
 
   return (
     <OverlayContext value={controller}>
-      <View aria-hidden={isCovered} inert={isCovered} collapsable={false} style={styles.fill}>
+      <FocusScope
+        isActive={!isCovered}
+        aria-hidden={isCovered}
+        inert={isCovered}
+        collapsable={false}
+      >
         {children}
-      </View>
+      </FocusScope>
       {overlays.map((overlay) => {
         const inactivePhase = overlay.isClosing ? 'closing' : 'covered';
         const phase = overlay === openOverlays.at(-1) ? 'active' : inactivePhase;
@@ -69,7 +75,3 @@ export function OverlayHost({ children }: PropsWithChildren): ReactElement {
     </OverlayContext>
   );
 }
-
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-});

@@ -79,6 +79,7 @@ export function PressableSurface({
       onPress={handlePress}
       style={[
         styles.focusRing,
+        tone === 'primary' && styles.outerFocusRing,
         radius !== undefined && { borderRadius: radius },
         pressableProps.disabled && styles.disabled,
         style,
@@ -86,7 +87,7 @@ export function PressableSurface({
     >
       {({ pressed }) => (
         <>
-          {tone && <View style={[styles.layer, toneStyles[tone], layerStyle]} />}
+          {tone && <View style={[styles.layer, styles.toneLayer, toneStyles[tone], layerStyle]} />}
           {children}
           {pressed && <View style={[styles.layer, styles.pressed, layerStyle]} />}
         </>
@@ -97,7 +98,10 @@ export function PressableSurface({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   focusRing: { outlineColor: colors.primary, outlineOffset: -2 },
+  outerFocusRing: { outlineOffset: 2 },
   disabled: { opacity: DISABLED_OPACITY },
   layer: { position: 'absolute', start: 0, end: 0, pointerEvents: 'none' },
+  // At the default z-index, it would cover the focus ring.
+  toneLayer: { zIndex: -1 },
   pressed: { backgroundColor: colors.pressed },
 }));

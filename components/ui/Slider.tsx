@@ -51,7 +51,10 @@ export function Slider({
 
   return (
     <View
-      {...getSliderProps({ ...sliderValue, onCommit: commitValue }, isRightToLeft)}
+      {...getSliderProps(
+        { ...sliderValue, onCommit: commitValue },
+        isRightToLeft ? 'left' : 'right',
+      )}
       aria-disabled={disabled}
       style={[styles.focusRing, disabled && styles.disabled, style]}
     >

@@ -4,10 +4,16 @@ import 'react-native';
 declare module 'react-native' {
   interface BrowserKeyEvent {
     key: string;
+    shiftKey?: boolean;
     preventDefault(): void;
   }
 
+  interface TargetedEvent {
+    relatedTarget?: EventTarget | null;
+  }
+
   interface ViewProps {
+    'aria-orientation'?: 'horizontal' | 'vertical';
     dir?: 'ltr' | 'rtl';
     lang?: string;
     inert?: boolean;

@@ -13,30 +13,34 @@ export interface SliderValue {
   onCommit: (value: number) => void;
 }
 
-const STEP_COUNTS: Record<string, number> = {
-  increment: 1,
-  decrement: -1,
-  ArrowUp: 1,
-  ArrowDown: -1,
-  PageUp: 5,
-  PageDown: -5,
-  End: Infinity,
-  Home: -Infinity,
-};
+/** The direction on screen in which the value increases. */
+type SliderDirection = 'up' | 'down' | 'left' | 'right';
+
+/** Returns the step count of each key and of each accessibility action. */
+function getStepCounts(direction: SliderDirection): Record<string, number> {
+  const rightSign = direction === 'left' ? -1 : 1;
+  const upSign = direction === 'down' ? -1 : 1;
+  return {
+    increment: 1,
+    decrement: -1,
+    ArrowRight: rightSign,
+    ArrowLeft: -rightSign,
+    ArrowUp: upSign,
+    ArrowDown: -upSign,
+    PageUp: 5 * upSign,
+    PageDown: -5 * upSign,
+    End: Infinity,
+    Home: -Infinity,
+  };
+}
 
 /** Returns the props that make a View a slider for screen readers and keyboards. */
 export function getSliderProps(
   { label, value, valueText, range, keyStep = 1, onCommit }: SliderValue,
-  isRightToLeft = false,
+  direction: SliderDirection = 'up',
 ): ViewProps {
-  const rightStepCount = isRightToLeft ? -1 : 1;
-  const stepCounts: Record<string, number> = {
-    ...STEP_COUNTS,
-    ArrowRight: rightStepCount,
-    ArrowLeft: -rightStepCount,
-  };
   const applyCommand = (command: string): boolean => {
-    const stepCount = stepCounts[command];
+    const stepCount = getStepCounts(direction)[command];
     if (stepCount === undefined) return false;
     onCommit(Math.min(range.max, Math.max(range.min, value + stepCount * keyStep)));
     return true;
@@ -48,6 +52,7 @@ export function getSliderProps(
     accessibilityRole: 'adjustable',
     tabIndex: 0,
     'aria-label': label,
+    'aria-orientation': direction === 'up' || direction === 'down' ? 'vertical' : 'horizontal',
     // The native accessibility value holds integers.
     'aria-valuemin': Math.round(range.min),
     'aria-valuemax': Math.round(range.max),
