@@ -51,6 +51,13 @@ describe.each(SAMPLE_EXTENSIONS)('%s', (extension) => {
   });
 });
 
+test('reads a FLAC stream behind an ID3v2 tag as FLAC, also under the extension mp3', async () => {
+  const id3Tag = buildId3Tag(4, buildTextFrame(4, 'TCON', 'Folk'));
+  const bytes = joinBytes(id3Tag, buildSampleFile('flac'));
+
+  expect((await readFileMetadata(bytes, 'track.mp3')).tags).toEqual(SAMPLE_CONTENT.tags);
+});
+
 describe('tag values', () => {
   test('treats blank text and zero or non-numeric numbers as absent', async () => {
     const tags = await readTextFrames({

@@ -11,6 +11,7 @@ import type { ReadMetadataOptions } from '../tagReader';
 import { BoundedTokenizer } from './boundedTokenizer';
 import type { ByteSource } from './byteSource';
 import { ByteSourceTokenizer, FileReadError } from './byteSourceTokenizer';
+import { hasTaggedMpegSignature } from './mpegSignature';
 
 interface ParseMode {
   isCountingFrames: boolean;
@@ -43,6 +44,8 @@ async function parseFile(
 ): Promise<IAudioMetadata | null> {
   const tokenizer = new BoundedTokenizer(file, maxTokenCount);
   const options = { duration: isCountingFrames };
+  // The library tests for MPEG after every other format, which is a quarter of an MP3 file's parse.
+  if (await hasTaggedMpegSignature(tokenizer)) tokenizer.fileInfo.mimeType = 'audio/mpeg';
   try {
     return await parseFromTokenizer(tokenizer, options);
   } catch (error) {
