@@ -35,6 +35,6 @@ export interface Library {
   prioritizeTracks(trackIds: readonly TrackId[]): void;
   /** Rejects when the change could not be saved. */
   setDirectoryExcluded(directoryPath: string, isExcluded: boolean): Promise<void>;
-  /** Emits after the transaction that relinked the tracks has committed. */
+  /** Emits once the saved queue is relinked, and before the rows of the old ids are deleted. */
   subscribeToRelinks: Subscribe<TrackRelinks>;
 }

@@ -15,8 +15,8 @@ export interface ScanRequests {
 
 const PROGRESS_INTERVAL_MS = 200;
 
-// Each commit makes the visible lists fetch their ids again. So a batch ends only when it doubles the
-// tracks read so far or has lasted BATCH_DURATION_MS, and sooner only for tracks that are on screen.
+// Each commit recounts the unknown artist, who has every unread track, and makes the visible lists
+// fetch their ids again. So only the first batch and those with tracks on screen end early.
 const FIRST_BATCH_SIZE = 500;
 const BATCH_DURATION_MS = 3000;
 const PRIORITY_BATCH_DURATION_MS = 1000;
@@ -52,7 +52,7 @@ export async function readTags(context: ScanContext, requests: ScanRequests): Pr
   async function readBatch(): Promise<TagBatch> {
     const batch: TagBatch = { readTracks: [], failures: [] };
     const startMs = scheduler.getTimeMs();
-    const endFileCount = Math.max(FIRST_BATCH_SIZE, readFileCount * 2);
+    const endFileCount = readFileCount === 0 ? FIRST_BATCH_SIZE : Infinity;
     let durationMs = BATCH_DURATION_MS;
     let priorityEndFileCount = 0;
     const isBatchFull = (): boolean =>

@@ -29,8 +29,7 @@ export function createScanner(context: ScanContext): Scanner {
     scanStore.setState({ lastScanAtMs: await syncFiles(context) });
     if (!(await readTags(context, requests))) return;
 
-    const relinks = await relinkTracks(context);
-    if (relinks.size > 0) relinkEmitter.emit(relinks);
+    await relinkTracks(context, relinkEmitter.emit);
     await database.runTransaction([], (session) => setScanComplete(session, true));
   }
 

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 
+import { listUnavailableTrackIds } from '@/database/library/tracks';
 import { openDatabase } from '@/database/openDatabase';
 import { createTestLibrary } from '@/test/support/fakeLibrary';
 import { readLibrarySnapshot } from '@/test/support/librarySnapshot';
@@ -41,6 +42,22 @@ test('an edit during phase one waits for one chunk, and the scan then completes'
   expect(editResult.tracks).toHaveLength(CHUNK_SIZE + 1);
   expect(editResult.artists).toMatchObject([{ trackCount: CHUNK_SIZE + 1 }]);
   expect(await listPaths()).toEqual(NEW_PATHS);
+});
+
+test('an edit during a relink waits for one chunk, and the relink then completes', async () => {
+  const { database, session, library, storage } = await createTestLibrary(NEW_PATHS);
+  let unmergedIds;
+  library.subscribeToRelinks(async () => {
+    // Lets the relink queue its transaction first.
+    await Promise.resolve();
+    unmergedIds = await database.runTransaction([], listUnavailableTrackIds);
+  });
+
+  storage.movePath('internal/New', 'internal/Moved');
+  await library.scanLibrary();
+
+  expect(unmergedIds).toHaveLength(CHUNK_SIZE);
+  expect(await listUnavailableTrackIds(session)).toEqual([]);
 });
 
 test('an exclusion during phase one also hides the tracks inserted after it', async () => {
