@@ -7,6 +7,7 @@ import { useSnackbar } from '@/contexts/SnackbarContext';
 import type { MusicImportResult } from '@/services/musicImporter';
 
 import { joinDetails } from './joinDetails';
+import { useImportProgress, type ImportTask } from './useImportProgress';
 
 /** Returns null on a platform that reads music in place. */
 export function useImportAction(): SheetAction | null {
@@ -14,6 +15,7 @@ export function useImportAction(): SheetAction | null {
   const { services, library, errorReporter } = useRuntime();
   const { showOverlay } = useOverlay();
   const { showSnackbar } = useSnackbar();
+  const runWithProgress = useImportProgress();
   const { musicImporter } = services;
   if (musicImporter === null) return null;
 
@@ -26,9 +28,9 @@ export function useImportAction(): SheetAction | null {
     return joinDetails(sentences, '\n');
   }
 
-  async function importMusic(copyFiles: () => Promise<MusicImportResult | null>): Promise<void> {
+  async function importMusic(copyFiles: ImportTask<MusicImportResult | null>): Promise<void> {
     try {
-      const result = await copyFiles();
+      const result = await runWithProgress(copyFiles);
       if (result === null) return;
       showSnackbar(describeResult(result));
     } catch (error) {
@@ -42,12 +44,12 @@ export function useImportAction(): SheetAction | null {
     {
       icon: 'audio-file',
       label: t('musicImport.files'),
-      onPress: () => importMusic(() => musicImporter.importFiles()),
+      onPress: () => importMusic(musicImporter.importFiles),
     },
     {
       icon: 'folder',
       label: t('musicImport.folder'),
-      onPress: () => importMusic(() => musicImporter.importDirectory()),
+      onPress: () => importMusic(musicImporter.importDirectory),
     },
   ];
   const label = t('musicImport.title');

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useImportProgress } from '@/components/library/useImportProgress';
 import {
   BYTES_PER_MEGABYTE,
   MAX_PLAYLIST_FILE_BYTES,
@@ -28,6 +29,7 @@ export function usePlaylistImport(): () => void {
   const { showOverlay } = useOverlay();
   const { showSnackbar } = useSnackbar();
   const dependencies = usePlaylistDependencies();
+  const runWithProgress = useImportProgress();
   const save = useSaveAction();
 
   const showRefusal = (refusal: PlaylistFileRefusal): void =>
@@ -57,7 +59,10 @@ export function usePlaylistImport(): () => void {
       const document = await dependencies.documentPicker.pickDocument();
       if (document === null) return;
 
-      const result = await importPlaylist(dependencies, document);
+      const result = await runWithProgress((onProgress) => {
+        onProgress({ fileName: document.fileName, fileIndex: 0, fileCount: 1 });
+        return importPlaylist(dependencies, document);
+      });
       if ('refusal' in result) showRefusal(result.refusal);
       else showReport(result);
     });

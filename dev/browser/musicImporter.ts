@@ -1,6 +1,10 @@
 import { isAudioFileName } from '@/services/files/fileNames';
 import { INTERNAL_VOLUME_ID } from '@/services/mediaIndex';
-import type { MusicImporter, MusicImportResult } from '@/services/musicImporter';
+import type {
+  ImportProgressListener,
+  MusicImporter,
+  MusicImportResult,
+} from '@/services/musicImporter';
 
 import { pickFiles } from './filePicker';
 import { requestJson } from './serverRequests';
@@ -14,16 +18,23 @@ async function uploadFile(file: File): Promise<keyof MusicImportResult> {
   );
 }
 
-async function uploadFiles(files: File[]): Promise<MusicImportResult | null> {
+async function uploadFiles(
+  files: File[],
+  onProgress: ImportProgressListener,
+): Promise<MusicImportResult | null> {
   if (files.length === 0) return null;
   const result = { importedCount: 0, skippedCount: 0, failedCount: 0 };
-  for (const file of files) result[await uploadFile(file)] += 1;
+  for (const [fileIndex, file] of files.entries()) {
+    onProgress({ fileName: file.name, fileIndex, fileCount: files.length });
+    result[await uploadFile(file)] += 1;
+  }
   return result;
 }
 
 export function createBrowserMusicImporter(): MusicImporter {
   return {
-    importFiles: async () => uploadFiles(await pickFiles({ multiple: true })),
-    importDirectory: async () => uploadFiles(await pickFiles({ webkitdirectory: true })),
+    importFiles: async (onProgress) => uploadFiles(await pickFiles({ multiple: true }), onProgress),
+    importDirectory: async (onProgress) =>
+      uploadFiles(await pickFiles({ webkitdirectory: true }), onProgress),
   };
 }

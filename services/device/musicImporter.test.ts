@@ -10,14 +10,14 @@ vi.mock('expo-file-system', () => import('@/test/support/fakeExpoFileSystem'));
 
 const importer = createMusicImporter();
 
-function importFiles(uris) {
+function importFiles(uris, onProgress = vi.fn()) {
   getDocumentAsync.mockResolvedValue({ canceled: false, assets: uris.map((uri) => ({ uri })) });
-  return importer.importFiles();
+  return importer.importFiles(onProgress);
 }
 
-function importDirectory(uri) {
+function importDirectory(uri, onProgress = vi.fn()) {
   Directory.pickDirectoryAsync.mockResolvedValue(new Directory(uri));
-  return importer.importDirectory();
+  return importer.importDirectory(onProgress);
 }
 
 test('numbers a different file of the same name, and skips an identical one', async () => {
@@ -61,6 +61,35 @@ test('merges a tree and its covers into the library once, and leaves the source 
     'Rock #1/CD 2/Cover.jpg': 'image',
   });
   expect(readFiles('Drive')).toEqual(sourceFiles);
+});
+
+test('reports each file of a tree, with the total, before it is copied', async () => {
+  const { getUri, readFiles } = createDeviceStorage({
+    'Documents/existing.mp3': 'existing',
+    'Rock/a.mp3': 'a',
+    'Rock/Live/b.mp3': 'b',
+    'Rock/Live/cover.jpg': 'image',
+  });
+  const reports = [];
+  await importDirectory(getUri('Rock'), (progress) =>
+    reports.push({ ...progress, storedCount: Object.keys(readFiles('Documents')).length }),
+  );
+  expect(reports).toEqual([
+    { fileName: 'a.mp3', fileIndex: 0, fileCount: 2, storedCount: 1 },
+    { fileName: 'b.mp3', fileIndex: 1, fileCount: 2, storedCount: 2 },
+  ]);
+});
+
+test('counts an unreadable subdirectory as one failure, and imports the rest', async () => {
+  const { getUri } = createDeviceStorage({ 'Rock/a.mp3': 'a', 'Rock/Live/b.mp3': 'b' });
+  const { list } = Directory.prototype;
+  vi.spyOn(Directory.prototype, 'list')
+    .mockImplementationOnce(list)
+    .mockImplementationOnce(() => {
+      throw new Error('Permission denied');
+    });
+  const result = await importDirectory(getUri('Rock'));
+  expect(result).toEqual({ importedCount: 1, skippedCount: 0, failedCount: 1 });
 });
 
 test('does not copy the library into itself', async () => {

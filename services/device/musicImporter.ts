@@ -2,18 +2,19 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 
 import { findCoverFileName, isAudioFileName, isTrashDirectoryName } from '../files/fileNames';
-import type { MusicImporter, MusicImportResult } from '../musicImporter';
+import type { ImportProgressListener, MusicImporter, MusicImportResult } from '../musicImporter';
 import { copyIntoDirectory } from './fileImport';
 
 type ImportOutcome = 'imported' | 'skipped' | 'failed';
 
-const PICKER_CANCELLED_CODE = 'ERR_FILE_PICKING_CANCELLED';
-
-function countOutcomes(outcomes: ImportOutcome[]): MusicImportResult {
-  const result = { importedCount: 0, skippedCount: 0, failedCount: 0 };
-  for (const outcome of outcomes) result[`${outcome}Count`]++;
-  return result;
+interface ImportBatch {
+  files: File[];
+  /** Copied only together with music, and not counted. */
+  coverFile?: File;
+  destination: Directory;
 }
+
+const PICKER_CANCELLED_CODE = 'ERR_FILE_PICKING_CANCELLED';
 
 /** `/var` is a link to `/private/var`, and the system uses both. */
 function getCanonicalUri({ uri }: File | Directory): string {
@@ -29,26 +30,46 @@ async function importFile(file: File, destination: Directory): Promise<ImportOut
   );
 }
 
-/** Copies the tree of `source` into `parent`. A cover image goes with its music, uncounted. */
-async function importTree(source: Directory, parent: Directory): Promise<ImportOutcome[]> {
+/** Returns one batch for each directory in the tree of `source`, which is mirrored in `parent`. */
+async function listBatches(source: Directory, parent: Directory): Promise<(ImportBatch | null)[]> {
   const destination = new Directory(parent, source.name);
   const entries = source.list();
   const files = entries.filter((entry) => entry instanceof File);
   const coverFileName = findCoverFileName(files.map((file) => file.name));
   const coverFile = files.find((file) => file.name === coverFileName);
 
-  let outcomes: ImportOutcome[] = [];
-  for (const file of files) {
-    if (file !== coverFile) outcomes.push(await importFile(file, destination));
+  const nestedBatches = await Promise.all(
+    entries
+      .filter((entry) => entry instanceof Directory)
+      .filter(({ name }) => !isTrashDirectoryName(name))
+      .map((subdirectory) => listBatches(subdirectory, destination).catch(() => null)),
+  );
+  const batch = { files: files.filter((file) => file !== coverFile), coverFile, destination };
+  return [batch, ...nestedBatches.flat()];
+}
+
+/** A null batch is a directory that could not be listed, and counts as one failure. */
+async function importBatches(
+  listedBatches: (ImportBatch | null)[],
+  onProgress: ImportProgressListener,
+): Promise<MusicImportResult> {
+  const batches = listedBatches.filter((batch) => batch !== null);
+  const failedCount = listedBatches.length - batches.length;
+  const result = { importedCount: 0, skippedCount: 0, failedCount };
+  const fileCount = batches.reduce((count, { files }) => count + files.length, 0);
+  let fileIndex = 0;
+
+  for (const { files, coverFile, destination } of batches) {
+    const previousImportedCount = result.importedCount;
+    for (const file of files) {
+      onProgress({ fileName: file.name, fileIndex: fileIndex++, fileCount });
+      result[`${await importFile(file, destination)}Count`]++;
+    }
+    if (coverFile && result.importedCount > previousImportedCount) {
+      await copyIntoDirectory(coverFile, destination).catch(() => result.failedCount++);
+    }
   }
-  if (coverFile && outcomes.includes('imported')) {
-    await copyIntoDirectory(coverFile, destination).catch(() => outcomes.push('failed'));
-  }
-  for (const entry of entries) {
-    if (entry instanceof File || isTrashDirectoryName(entry.name)) continue;
-    outcomes = outcomes.concat(await importTree(entry, destination).catch(() => 'failed' as const));
-  }
-  return outcomes;
+  return result;
 }
 
 function pickDirectory(): Promise<Directory | null> {
@@ -61,17 +82,16 @@ function pickDirectory(): Promise<Directory | null> {
 /** For iOS, where the library is the Documents directory. */
 export function createMusicImporter(): MusicImporter {
   return {
-    async importFiles() {
+    async importFiles(onProgress) {
       // Every type is offered, because iOS does not class every supported format as audio.
       const { assets } = await getDocumentAsync({ multiple: true, copyToCacheDirectory: false });
       if (!assets) return null;
-      const outcomes: ImportOutcome[] = [];
-      for (const { uri } of assets) outcomes.push(await importFile(new File(uri), Paths.document));
-      return countOutcomes(outcomes);
+      const files = assets.map(({ uri }) => new File(uri));
+      return importBatches([{ files, destination: Paths.document }], onProgress);
     },
-    async importDirectory() {
+    async importDirectory(onProgress) {
       const directory = await pickDirectory();
-      return directory && countOutcomes(await importTree(directory, Paths.document));
+      return directory && importBatches(await listBatches(directory, Paths.document), onProgress);
     },
   };
 }
