@@ -41,9 +41,10 @@ function GlassLayers({ glass }: { glass: GlassMaterial }): ReactElement {
       />
     );
   }
+  // iOS ignores both filters, so dimColor alone keeps the text contrast.
   return (
-    <View aria-hidden style={[styles.layers, { height }]}>
-      <View style={styles.artwork}>
+    <View aria-hidden style={[styles.layers, { height, filter: `saturate(${glass.saturation})` }]}>
+      <View style={[styles.artwork, { filter: `contrast(${glass.artworkContrast})` }]}>
         <Image
           source={artworkUri}
           blurRadius={ARTWORK_BLUR_RADIUS}
@@ -67,10 +68,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     overflow: 'hidden',
     pointerEvents: 'none',
   },
-  // Oversized because a blur fades out at its edges, and saturated because dimming dulls it.
-  artwork: {
-    position: 'absolute',
-    inset: -ARTWORK_BLUR_RADIUS,
-    filter: 'contrast(0.8) saturate(2.6)',
-  },
+  // Oversized because a blur fades out at its edges.
+  artwork: { position: 'absolute', inset: -ARTWORK_BLUR_RADIUS },
 }));

@@ -20,13 +20,20 @@ const TEXT_PLACEMENTS = [
   ['onInverseSurface', ['inverseSurface']],
 ];
 
-const { dimColor, gradientColors } = GLASS_PALETTE.glass;
+const { artworkContrast, dimColor, gradientColors, saturation } = GLASS_PALETTE.glass;
+
+/** The corners of the RGB cube. */
+const ARTWORK_COLORS = ['00', 'ff'].flatMap((red) =>
+  ['0000', '00ff', 'ff00', 'ffff'].map((greenAndBlue) => `#${red}${greenAndBlue}`),
+);
 
 const BACKDROPS = [
   ['Classic dark', CLASSIC_DARK_PALETTE, []],
   ['Classic light', CLASSIC_LIGHT_PALETTE, []],
-  ['Glass over white artwork', GLASS_PALETTE, ['#ffffff', dimColor]],
-  ['Glass over black artwork', GLASS_PALETTE, ['#000000', dimColor]],
+  ...ARTWORK_COLORS.flatMap((color) => [
+    [`Glass over artwork ${color}`, GLASS_PALETTE, [filterArtworkColor(color)]],
+    [`Glass over artwork ${color} without filters`, GLASS_PALETTE, [color, dimColor]],
+  ]),
   ...gradientColors.map((color) => [`Glass over gradient stop ${color}`, GLASS_PALETTE, [color]]),
 ];
 
@@ -39,6 +46,19 @@ function compositeLayers(hexColors) {
     },
     [0, 0, 0],
   );
+}
+
+function formatHexColor(channels) {
+  const bytes = Uint8ClampedArray.from(channels, (channel) => channel * 255);
+  return `#${Buffer.from(bytes).toString('hex')}`;
+}
+
+/** Applies Backdrop's layers, with the formulas of the Filter Effects specification. */
+function filterArtworkColor(hexColor) {
+  const artwork = compositeLayers([hexColor]).map((value) => (value - 0.5) * artworkContrast + 0.5);
+  const [red, green, blue] = compositeLayers([formatHexColor(artwork), dimColor]);
+  const luma = 0.213 * red + 0.715 * green + 0.072 * blue;
+  return formatHexColor([red, green, blue].map((value) => luma + (value - luma) * saturation));
 }
 
 function getRelativeLuminance(layers) {

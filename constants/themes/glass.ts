@@ -3,9 +3,12 @@ import type { Palette } from './palette';
 export const GLASS_PALETTE: Palette = {
   isDark: true,
   glass: {
-    gradientColors: ['#06203c', '#33284a', '#612c1c', '#0a2038'],
+    gradientColors: ['#04244a', '#3c2658', '#70260e', '#08223f'],
+    artworkContrast: 0.8,
     // The lightest dimming that keeps secondary text on surfaceHigh at 4.5:1 over a white cover.
-    dimColor: '#000208c2',
+    dimColor: '#020106c2',
+    // The highest that keeps the same ratio over a pure green cover.
+    saturation: 2.6,
     hairlineColor: '#ffffff29',
   },
   colors: {

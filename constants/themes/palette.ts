@@ -33,8 +33,12 @@ export type Colors = Readonly<Record<ColorRole, string>>;
 export interface GlassMaterial {
   /** Fills the backdrop while there is no artwork. */
   gradientColors: readonly [string, string, ...string[]];
+  /** A `contrast()` filter on the blurred artwork. Below 1, it lightens dark artwork. */
+  artworkContrast: number;
   /** Drawn over the blurred artwork. */
   dimColor: string;
+  /** A `saturate()` filter on the dimmed artwork. It restores color, and leaves white dimmed. */
+  saturation: number;
   hairlineColor: string;
 }
 
