@@ -22,7 +22,7 @@ describe('getPlaylistCounts', () => {
 });
 
 describe('listArtworkTrackIds', () => {
-  it('returns the first track of each album, in playlist order', async () => {
+  it('returns the first track of each album in playlist order, then tracks without artwork', async () => {
     const files = ['Z', 'Z', null, 'Y', 'Z', null, 'X'].map((album, index) => ({
       path: `internal/Music/${index}.mp3`,
       tags: { album, artist: 'Blue Harbor' },
@@ -31,7 +31,7 @@ describe('listArtworkTrackIds', () => {
     const playlist = await createPlaylist(fixture, 'Drive', fixture.trackIds);
 
     expect(await listArtworkTrackIds(fixture.session, playlist.id, 4)).toEqual(
-      [0, 2, 3, 5].map((index) => fixture.trackIds[index]),
+      [0, 3, 6, 2].map((index) => fixture.trackIds[index]),
     );
   });
 });

@@ -73,14 +73,22 @@ export async function getPlaylistCounts(
   return counts;
 }
 
-/** The first track of each of the playlist's first albums. A track without an album is its own. */
+/**
+ * The first track of each of the playlist's first albums. A track without an album is its own, and
+ * comes last when it has no artwork.
+ */
 export function listArtworkTrackIds(
   session: Session,
   playlistId: string,
   maxTrackCount: number,
 ): Promise<TrackId[]> {
   const candidates = session
-    .select({ id: tracks.id, albumId: tracks.albumId, position: playlistItems.position })
+    .select({
+      id: tracks.id,
+      albumId: tracks.albumId,
+      hasArtwork: tracks.hasArtwork,
+      position: playlistItems.position,
+    })
     .from(playlistItems)
     .innerJoin(tracks, isItemTrack)
     .where(and(isInPlaylist(playlistId), isTrackAvailable))
@@ -95,7 +103,10 @@ export function listArtworkTrackIds(
       .select({ id: candidates.id })
       .from(candidates)
       .groupBy(sql`coalesce(${candidates.albumId}, ${candidates.id})`)
-      .orderBy(min(candidates.position))
+      .orderBy(
+        sql`${candidates.albumId} is null and not ${candidates.hasArtwork}`,
+        min(candidates.position),
+      )
       .limit(maxTrackCount),
   );
 }
