@@ -17,19 +17,20 @@ const SLIDER_KEYS: Record<string, string> = { Home: 'End', End: 'Home' };
 export function DragHandle({ title }: { title: string }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { index, rowCount, onMove } = useRowPosition();
+  const { index, rowCount, onHandleMove, onHandleRender } = useRowPosition();
   const startDrag = useReorderableDrag();
   const sliderProps = getSliderProps({
     label: t('reorder.moveTrack', { title }),
     value: rowCount - index,
     valueText: t('reorder.position', { position: index + 1, total: rowCount }),
     range: { min: 1, max: rowCount },
-    onCommit: (value) => onMove(index, rowCount - value),
+    onCommit: (value) => onHandleMove(index, rowCount - value),
   });
 
   return (
     <View
       {...sliderProps}
+      ref={(handle) => onHandleRender(index, handle)}
       onKeyDown={(event) =>
         sliderProps.onKeyDown?.({
           key: SLIDER_KEYS[event.key] ?? event.key,

@@ -1,9 +1,11 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type FlatList, type LayoutChangeEvent } from 'react-native';
-import { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
+import { useAnimatedReaction, useAnimatedScrollHandler } from 'react-native-reanimated';
 import ReorderableList from 'react-native-reorderable-list';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { useFormatters } from '@/contexts/FormattersContext';
+import { useScrollOffset } from '@/contexts/ScrollOffsetContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { EntryId } from '@/core/playlists/entryList';
 import type { TrackId } from '@/database/track';
@@ -13,6 +15,7 @@ import type { TrackListController } from '@/hooks/useTrackList';
 
 import { ReorderableTrackRow } from './ReorderableTrackRow';
 import { useDragSession } from './useDragSession';
+import { useHandleMove } from './useHandleMove';
 import { FastScroller } from '../list/FastScroller';
 import { useMeasuredHeight } from '../list/useMeasuredHeight';
 
@@ -43,8 +46,9 @@ export function ReorderableTrackList({
   const removeEntries = useStableCallback(editor.removeEntries);
 
   const listRef = useRef<FlatList<EntryId>>(null);
+  const handleMove = useHandleMove(listRef, moveIndex);
   const [headerHeight, measureHeader] = useMeasuredHeight();
-  const scrollOffset = useSharedValue(0);
+  const scrollOffset = useScrollOffset();
   const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
   const getScrollLabel = (offset: number): string =>
     formatNumber(Math.max(0, Math.floor((offset - headerHeight) / rowHeight)) + 1);
@@ -56,12 +60,25 @@ export function ReorderableTrackList({
     const currentIndex = entryIds.findIndex((entryId) => entryId === currentEntryId);
     setInitialIndex(Math.max(0, Math.min(currentIndex - 1, maxIndex)));
   };
+  // With an initialScrollIndex, react-native-web mounts no further rows at offset 0.
+  useAnimatedReaction(
+    () => scrollOffset.get() === 0,
+    (isAtTop, wasAtTop) => {
+      if (isAtTop && wasAtTop === false) scheduleOnRN(setInitialIndex, 0);
+    },
+  );
   if (initialIndex === null) {
     return <View key="probe" onLayout={computeInitialIndex} style={styles.container} />;
   }
 
   return (
     <View style={styles.container}>
+      <FastScroller
+        scrollOffset={scrollOffset}
+        contentHeight={headerHeight + entryIds.length * rowHeight}
+        onScrollTo={(offset) => listRef.current?.scrollToOffset({ offset, animated: false })}
+        getLabel={getScrollLabel}
+      />
       <ReorderableList
         ref={listRef}
         data={entryIds as EntryId[]}
@@ -79,6 +96,7 @@ export function ReorderableTrackList({
             isCurrent={currentEntryId === undefined ? undefined : entryId === currentEntryId}
             rowCount={entryIds.length}
             onMove={moveIndex}
+            {...handleMove}
             removeLabel={editor.removeLabel}
             removeEntries={removeEntries}
           />
@@ -91,12 +109,6 @@ export function ReorderableTrackList({
         cellAnimations={CELL_ANIMATIONS}
         shouldUpdateActiveItem
         {...dragProps}
-      />
-      <FastScroller
-        scrollOffset={scrollOffset}
-        contentHeight={headerHeight + entryIds.length * rowHeight}
-        onScrollTo={(offset) => listRef.current?.scrollToOffset({ offset, animated: false })}
-        getLabel={getScrollLabel}
       />
     </View>
   );

@@ -12,6 +12,8 @@ export const ReorderableTrackRow = memo(function ReorderableTrackRow({
   index,
   rowCount,
   onMove,
+  onHandleMove,
+  onHandleRender,
   onPlay,
   onToggleSelection,
   ...rowProps
@@ -26,7 +28,7 @@ export const ReorderableTrackRow = memo(function ReorderableTrackRow({
   });
 
   return (
-    <RowPositionContext value={{ index, rowCount, onMove }}>
+    <RowPositionContext value={{ index, rowCount, onMove, onHandleMove, onHandleRender }}>
       <EditableTrackRow
         {...rowProps}
         index={0}
