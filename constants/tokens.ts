@@ -16,6 +16,13 @@ export const SIZES = {
   maxContentWidth: 640,
 } as const;
 
+/** A centered column of at most maxContentWidth. */
+export const CONTENT_COLUMN_STYLE = {
+  width: '100%',
+  maxWidth: SIZES.maxContentWidth,
+  alignSelf: 'center',
+} as const;
+
 export const DURATIONS_MS = { short: 150, enter: 280, exit: 200 } as const;
 
 export const DISABLED_OPACITY = 0.38;

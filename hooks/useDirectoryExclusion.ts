@@ -12,12 +12,10 @@ export function useDirectoryExclusion(): (directoryPath: string, isExcluded: boo
   const { library } = useRuntime();
   const { showSnackbar } = useSnackbar();
   const { getDirectoryName } = useDirectoryLabels();
-  const saveChange = useSaveAction();
+  const save = useSaveAction();
 
   const saveExclusion = (directoryPath: string, isExcluded: boolean): Promise<boolean> =>
-    saveChange('setDirectoryExcluded', () =>
-      library.setDirectoryExcluded(directoryPath, isExcluded),
-    );
+    save('setDirectoryExcluded', () => library.setDirectoryExcluded(directoryPath, isExcluded));
 
   return async (directoryPath, isExcluded) => {
     if (!(await saveExclusion(directoryPath, isExcluded))) return;

@@ -23,10 +23,10 @@ export function useStationActions(): StationActions {
   const { t } = useTranslation();
   const { database, services } = useRuntime();
   const { showSnackbar } = useSnackbar();
-  const runSave = useSaveAction();
+  const save = useSaveAction();
 
   const restoreStation = (station: RadioStation): void =>
-    void runSave('upsertStation', () =>
+    void save('upsertStation', () =>
       database.runTransaction(['stations'], (session) => upsertStation(session, station)),
     );
 
@@ -36,7 +36,7 @@ export function useStationActions(): StationActions {
         saveStation(session, input, services.scheduler.getTimeMs()),
       ),
     removeStation: (station) =>
-      void runSave('deleteStation', async () => {
+      void save('deleteStation', async () => {
         await database.runTransaction(['stations'], (session) =>
           deleteStation(session, station.id),
         );

@@ -17,6 +17,8 @@ export function AlbumScreen({ route }: ScreenProps<'Album'>): ReactElement {
 
   return (
     <SourceLayout
+      title={album?.title}
+      hasDetailHeader
       trackList={trackList}
       isUnavailable={album === null}
       renderMenu={album && ((close) => <AlbumSheet album={album} onClose={close} />)}

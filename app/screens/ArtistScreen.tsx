@@ -11,11 +11,13 @@ import { useRecord } from '@/hooks/useRecord';
 import { useScrollLabel } from '@/hooks/useScrollLabel';
 import { useTrackIds } from '@/hooks/useTrackIds';
 import { useTrackList } from '@/hooks/useTrackList';
+import { useTrackSourceName } from '@/hooks/useTrackSourceName';
 
 export function ArtistScreen({ route }: ScreenProps<'Artist'>): ReactElement {
   const { artistId } = route.params;
   const trackSource: BrowsableTrackSource = { type: 'artist', artistId };
   const artist = useRecord('artist', artistId);
+  const artistName = useTrackSourceName(trackSource);
   const albumIds = useArtistAlbumIds(artistId);
   const trackIds = useTrackIds(trackSource);
   const trackList = useTrackList({ origin: trackSource, trackIds });
@@ -23,6 +25,8 @@ export function ArtistScreen({ route }: ScreenProps<'Artist'>): ReactElement {
 
   return (
     <SourceLayout
+      title={artistName}
+      hasDetailHeader
       trackList={trackList}
       isUnavailable={artist === null}
       renderMenu={artist && ((close) => <ArtistSheet artist={artist} onClose={close} />)}

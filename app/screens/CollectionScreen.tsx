@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { IconArtwork } from '@/components/artwork/IconArtwork';
 import { DETAIL_ARTWORK_SIZE } from '@/components/library/DetailHeader';
 import { SourceLayout } from '@/components/library/SourceLayout';
 import { COLLECTION_ICONS } from '@/components/playlists/collectionIcons';
-import { IconCover } from '@/components/playlists/IconCover';
 import { SummaryHeader } from '@/components/playlists/SummaryHeader';
 import { useBrowseAction } from '@/components/playlists/useBrowseAction';
 import { TrackList } from '@/components/tracks/TrackList';
@@ -28,7 +28,7 @@ export function CollectionScreen({ route }: ScreenProps<'Collection'>): ReactEle
 
   if (trackIds?.length === 0) {
     return (
-      <SourceLayout title={title} trackList={trackList} isUnavailable={false}>
+      <SourceLayout title={title} trackList={trackList}>
         <EmptyState
           icon={icon}
           title={t(`collections.${collectionId}.emptyTitle`)}
@@ -44,13 +44,15 @@ export function CollectionScreen({ route }: ScreenProps<'Collection'>): ReactEle
       trackSource={trackSource}
       trackCount={trackList.trackIds.length}
       title={title}
-      artwork={<IconCover icon={icon} size={DETAIL_ARTWORK_SIZE} radius={RADIUS.card} />}
+      artwork={<IconArtwork icon={icon} size={DETAIL_ARTWORK_SIZE} radius={RADIUS.card} />}
     />
   );
   return (
     <SourceLayout
+      title={title}
+      hasDetailHeader
       trackList={trackList}
-      isUnavailable={false}
+
       renderMenu={(close) => (
         <TrackSourceSheet trackSource={trackSource} title={title} onClose={close} />
       )}

@@ -10,7 +10,7 @@ import { WrappingRow } from '@/components/equalizer/WrappingRow';
 import { DetailLayout } from '@/components/navigation/DetailLayout';
 import { Switch } from '@/components/ui/Switch';
 import { Text } from '@/components/ui/Text';
-import { SIZES, SPACING } from '@/constants/tokens';
+import { CONTENT_COLUMN_STYLE, SPACING } from '@/constants/tokens';
 import { useEqPresets } from '@/hooks/useEqPresets';
 import { useSetting } from '@/hooks/useStores';
 
@@ -29,7 +29,7 @@ export function EqualizerScreen(): ReactElement {
         <ScrollView contentContainerStyle={styles.content}>
           <WrappingRow style={styles.summary}>
             <BandCountSelector />
-            <Text variant="rowTitle" aria-live="polite" numberOfLines={1}>
+            <Text variant="rowTitle" accessibilityLiveRegion="polite" numberOfLines={1}>
               {eqPresets.activePreset?.name ?? t('equalizer.unsavedPreset')}
             </Text>
           </WrappingRow>
@@ -44,9 +44,7 @@ export function EqualizerScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   content: {
-    width: '100%',
-    maxWidth: SIZES.maxContentWidth,
-    alignSelf: 'center',
+    ...CONTENT_COLUMN_STYLE,
     gap: SPACING.xs,
     paddingHorizontal: SPACING.md,
     paddingBottom: SPACING.md,

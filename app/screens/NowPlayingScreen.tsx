@@ -7,11 +7,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { NowPlayingContent } from '@/components/player/NowPlayingContent';
 import { NowPlayingHeader } from '@/components/player/NowPlayingHeader';
-import { NowPlayingShortcuts } from '@/components/player/NowPlayingShortcuts';
 import { Backdrop } from '@/components/ui/Backdrop';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useSwipeDown } from '@/components/ui/useSwipeDown';
-import { SIZES } from '@/constants/tokens';
+import { CONTENT_COLUMN_STYLE } from '@/constants/tokens';
 import { useAppNavigation } from '@/contexts/AppNavigationContext';
 import { useNowPlaying } from '@/hooks/useNowPlaying';
 
@@ -27,7 +26,7 @@ export function NowPlayingScreen(): ReactElement {
     <GestureDetector gesture={createGesture()}>
       <Animated.View style={[styles.panel, slideStyle]}>
         <Backdrop role="region" aria-label={t('player.nowPlaying')}>
-          <View style={[styles.column, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+          <View style={[styles.column, { paddingTop: insets.top }]}>
             <NowPlayingHeader nowPlaying={nowPlaying} />
             {nowPlaying ? (
               <NowPlayingContent nowPlaying={nowPlaying} />
@@ -39,7 +38,6 @@ export function NowPlayingScreen(): ReactElement {
                 action={{ label: t('player.browseMusic'), onPress: goBack }}
               />
             )}
-            {nowPlaying && <NowPlayingShortcuts nowPlaying={nowPlaying} />}
           </View>
         </Backdrop>
       </Animated.View>
@@ -49,5 +47,5 @@ export function NowPlayingScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   panel: { flex: 1 },
-  column: { flex: 1, width: '100%', maxWidth: SIZES.maxContentWidth, alignSelf: 'center' },
+  column: { flex: 1, ...CONTENT_COLUMN_STYLE },
 });

@@ -22,7 +22,8 @@ export function PlaylistScreen({ route, navigation }: ScreenProps<'Playlist'>): 
 
   return (
     <SourceLayout
-      title={editor?.entries.entryIds.length === 0 ? playlist?.name : undefined}
+      title={playlist?.name}
+      hasDetailHeader={editor?.entries.entryIds.length !== 0}
       trackList={trackList}
       selectionActions={editor && [createRemoveAction(editor, trackList.selectedKeys)]}
       isUnavailable={playlist === null}

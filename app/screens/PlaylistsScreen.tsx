@@ -13,7 +13,7 @@ export function PlaylistsScreen(): ReactElement {
 
   return (
     <TabLayout title={t('navigation.playlists')}>
-      <LibraryGate isEmpty={false}>
+      <LibraryGate>
         <ScanProgress />
         {playlists && <PlaylistGrid playlists={playlists} />}
       </LibraryGate>

@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, StyleSheet, type TextInput } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { ScreenProps } from '@/app/navigation/routes';
+import { LibraryGate } from '@/components/library/LibraryGate';
 import { DetailLayout } from '@/components/navigation/DetailLayout';
 import { SearchBar } from '@/components/search/SearchBar';
 import { SearchContent } from '@/components/search/SearchContent';
@@ -53,14 +54,16 @@ export function SearchScreen({ route }: ScreenProps<'Search'>): ReactElement {
         keyboardVerticalOffset={insets.top}
         style={styles.content}
       >
-        {results && (
-          <SearchContent
-            results={results}
-            trackList={trackList}
-            voiceSearch={voiceSearch}
-            onClear={clearText}
-          />
-        )}
+        <LibraryGate>
+          {results && (
+            <SearchContent
+              results={results}
+              trackList={trackList}
+              voiceSearch={voiceSearch}
+              onClear={clearText}
+            />
+          )}
+        </LibraryGate>
       </KeyboardAvoidingView>
     </DetailLayout>
   );

@@ -32,7 +32,7 @@ export function Breadcrumbs({ directoryPath }: BreadcrumbsProps): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
 
   // scrollToEnd scrolls to the right in either layout direction.
-  const revealLastName = (contentWidth: number): void =>
+  const scrollToLastName = (contentWidth: number): void =>
     scrollViewRef.current?.scrollTo({
       x: isRightToLeft ? -contentWidth : contentWidth,
       animated: false,
@@ -45,7 +45,7 @@ export function Breadcrumbs({ directoryPath }: BreadcrumbsProps): ReactElement {
       role="navigation"
       aria-label={t('folders.breadcrumbs')}
       showsHorizontalScrollIndicator={false}
-      onContentSizeChange={revealLastName}
+      onContentSizeChange={scrollToLastName}
       style={styles.bar}
       contentContainerStyle={styles.content}
     >

@@ -6,7 +6,7 @@ import { useTheme } from '@/contexts/ThemeContext';
 import type { DirectoryListing } from '@/core/library/directoryListing';
 import { getInitial } from '@/core/library/getInitial';
 import { isWithinDirectory, ROOT_PATH } from '@/core/library/paths';
-import { useCurrentTrackPath } from '@/hooks/useCurrentTrackPath';
+import { useCurrentTrack } from '@/hooks/useCurrentTrack';
 import { useSetting } from '@/hooks/useStores';
 
 import { DirectoryRow } from './DirectoryRow';
@@ -18,7 +18,7 @@ export function useSubdirectorySection({
   const { rowHeight } = useTheme();
   const { formatMonth } = useFormatters();
   const [sortOrder] = useSetting('directorySort');
-  const currentTrackPath = useCurrentTrackPath();
+  const currentTrack = useCurrentTrack();
   const paths = useMemo(() => subdirectories.map(({ path }) => path), [subdirectories]);
   const prefixLength = directoryPath === ROOT_PATH ? 0 : directoryPath.length + 1;
 
@@ -40,7 +40,7 @@ export function useSubdirectorySection({
             subdirectory={subdirectory}
             relativePath={path.slice(prefixLength)}
             containsCurrentTrack={
-              currentTrackPath !== null && isWithinDirectory(currentTrackPath, path)
+              currentTrack !== null && isWithinDirectory(currentTrack.path, path)
             }
           />
         )

@@ -25,15 +25,15 @@ export function GainSlider({ height, isActive, ...sliderValue }: GainSliderProps
   const getOffsetY = (gainDb: number): number => height / 2 - gainDb * pixelsPerDb;
   const tintStyle = isActive ? styles.activeTint : styles.inactiveTint;
 
-  const followPointer = ({ y }: { y: number }): void => {
+  const commitPointerGain = ({ y }: { y: number }): void => {
     const gainDb = Math.min(max, Math.max(min, Math.round((height / 2 - y) / pixelsPerDb)));
     if (gainDb === value) return;
     void selectionAsync();
     onCommit(gainDb);
   };
   const gesture = Gesture.Race(
-    Gesture.Pan().runOnJS(true).minDistance(1).onUpdate(followPointer),
-    Gesture.Tap().runOnJS(true).onStart(followPointer),
+    Gesture.Pan().runOnJS(true).minDistance(1).onUpdate(commitPointerGain),
+    Gesture.Tap().runOnJS(true).onStart(commitPointerGain),
   );
 
   return (

@@ -16,7 +16,7 @@ export function PresetActions({ presets, activePreset }: EqPresets): ReactElemen
   const { t } = useTranslation();
   const { showOverlay } = useOverlay();
   const runtime = useRuntime();
-  const runSave = useSaveAction();
+  const save = useSaveAction();
 
   const showSaveDialog = (): void =>
     showOverlay((close) => (
@@ -24,7 +24,7 @@ export function PresetActions({ presets, activePreset }: EqPresets): ReactElemen
         title={t('equalizer.saveAsCustom')}
         submitLabel={t('common.save')}
         existingNames={presets.map(({ name }) => name)}
-        onSubmit={(name) => runSave('saveCustomPreset', () => saveCustomPreset(runtime, name))}
+        onSubmit={(name) => save('saveCustomPreset', () => saveCustomPreset(runtime, name))}
         onClose={close}
       />
     ));
@@ -35,7 +35,7 @@ export function PresetActions({ presets, activePreset }: EqPresets): ReactElemen
         message={t('equalizer.deleteMessage')}
         confirmLabel={t('common.delete')}
         isDestructive
-        onConfirm={() => void runSave('deleteCustomPreset', () => deleteCustomPreset(runtime, id))}
+        onConfirm={() => void save('deleteCustomPreset', () => deleteCustomPreset(runtime, id))}
         onClose={close}
       />
     ));

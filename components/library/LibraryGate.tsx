@@ -7,13 +7,13 @@ import { PermissionState } from './PermissionState';
 
 interface LibraryGateProps {
   /** false while the list is loading. */
-  isEmpty: boolean;
+  isEmpty?: boolean;
   /** For a list that can be empty although the library has tracks. */
   emptyState?: ReactNode;
   children: ReactNode;
 }
 
-/** Shows a tab's content, or the reason why it has none. */
+/** Shows a view of the library, or the reason why it has no content. */
 export function LibraryGate({ isEmpty, emptyState, children }: LibraryGateProps): ReactNode {
   // The stored library does not wait for the first permission check.
   const isDenied = useScanState(

@@ -1,6 +1,8 @@
 import { useCallback, useLayoutEffect, useRef, type RefObject } from 'react';
 import type { ScrollViewProps, VirtualizedList } from 'react-native';
-import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+import type { SharedValue } from 'react-native-reanimated';
+
+import { useScrollOffset } from '@/contexts/ScrollOffsetContext';
 
 import type { ListLayout, RowLayout } from './listLayout';
 import { computeAnchorShift } from './scrollAnchor';
@@ -15,7 +17,7 @@ interface ListScroll {
 /** Keeps the visible rows in place when `layout` changes, and scrolls to 0 when `resetKey` does. */
 export function useListScroll(layout: ListLayout, resetKey: unknown): ListScroll {
   const listRef = useRef<VirtualizedList<RowLayout>>(null);
-  const scrollOffset = useSharedValue(0);
+  const scrollOffset = useScrollOffset();
   // A copy for the JavaScript thread, where reading a shared value waits for the UI thread.
   const offsetRef = useRef(0);
   const isFlingingRef = useRef(false);

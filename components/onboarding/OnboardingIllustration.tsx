@@ -5,7 +5,7 @@ import { LeftToRight } from '@/components/ui/LeftToRight';
 import { Logo } from '@/components/ui/Logo';
 import { RADIUS } from '@/constants/tokens';
 
-interface Cover {
+interface ArtworkDrawing {
   frame: ViewStyle;
   shapes: ViewStyle[];
 }
@@ -31,7 +31,7 @@ function createBox(
 }
 
 /** Like real artwork, these keep their own colors in every theme. */
-const COVERS: Cover[] = [
+const ARTWORK_DRAWINGS: ArtworkDrawing[] = [
   {
     frame: createBox(14, 40, 112, 112, '#0c3a33', -16),
     shapes: ['#f1f5c4', '#7fd1ac', '#7fd1ac'].flatMap((color, index) => [
@@ -67,8 +67,8 @@ export function OnboardingIllustration({ maxHeight }: { maxHeight: number }): Re
 
   return (
     <LeftToRight aria-hidden style={[styles.canvas, { marginVertical, transform: [{ scale }] }]}>
-      {COVERS.map(({ frame, shapes }, coverIndex) => (
-        <View key={coverIndex} style={[frame, styles.cover]}>
+      {ARTWORK_DRAWINGS.map(({ frame, shapes }, drawingIndex) => (
+        <View key={drawingIndex} style={[frame, styles.artwork]}>
           {shapes.map((shape, shapeIndex) => (
             <View key={shapeIndex} style={shape} />
           ))}
@@ -87,5 +87,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
   },
-  cover: { borderRadius: RADIUS.card, overflow: 'hidden', boxShadow: '0 4px 16px #00000033' },
+  artwork: { borderRadius: RADIUS.card, overflow: 'hidden', boxShadow: '0 4px 16px #00000033' },
 });

@@ -1,37 +1,18 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { Artwork } from '@/components/artwork/Artwork';
-import { Icon } from '@/components/ui/Icon';
-import { Surface } from '@/components/ui/Surface';
+import { Artwork, type ArtworkShape } from '@/components/artwork/Artwork';
+import { getTrackArtworkProps } from '@/components/artwork/getTrackArtworkProps';
+import { IconArtwork } from '@/components/artwork/IconArtwork';
 import type { NowPlaying } from '@/hooks/useNowPlaying';
 
-interface NowPlayingArtworkProps {
+interface NowPlayingArtworkProps extends Required<ArtworkShape> {
   nowPlaying: NowPlaying;
-  size: number;
-  radius: number;
 }
 
-export function NowPlayingArtwork({
-  nowPlaying,
-  size,
-  radius,
-}: NowPlayingArtworkProps): ReactElement {
-  if (nowPlaying.type === 'track') {
-    const { id, album, title } = nowPlaying.track;
-    return <Artwork trackId={id} name={album ?? title} size={size} radius={radius} />;
-  }
-  return (
-    <Surface
-      tone="primaryContainer"
-      radius={radius}
-      style={[styles.station, { width: size, height: size }]}
-    >
-      <Icon name="radio" size={size / 2} color="onPrimaryContainer" />
-    </Surface>
+export function NowPlayingArtwork({ nowPlaying, ...shape }: NowPlayingArtworkProps): ReactElement {
+  return nowPlaying.type === 'track' ? (
+    <Artwork {...getTrackArtworkProps(nowPlaying.track)} {...shape} />
+  ) : (
+    <IconArtwork icon="radio" {...shape} />
   );
 }
-
-const styles = StyleSheet.create({
-  station: { alignItems: 'center', justifyContent: 'center' },
-});

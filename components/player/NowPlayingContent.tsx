@@ -1,7 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SnackbarAnchor } from '@/components/navigation/SnackbarAnchor';
 import { Banner } from '@/components/ui/Banner';
 import { RADIUS, SPACING } from '@/constants/tokens';
 import { useRuntime } from '@/contexts/RuntimeContext';
@@ -9,6 +11,7 @@ import type { NowPlaying } from '@/hooks/useNowPlaying';
 
 import { getNowPlayingText } from './getNowPlayingText';
 import { NowPlayingArtwork } from './NowPlayingArtwork';
+import { NowPlayingShortcuts } from './NowPlayingShortcuts';
 import { StationControls } from './StationControls';
 import { TrackControls } from './TrackControls';
 
@@ -18,6 +21,7 @@ const MIN_ARTWORK_SIZE = 64;
 export function NowPlayingContent({ nowPlaying }: { nowPlaying: NowPlaying }): ReactElement {
   const { t } = useTranslation();
   const { playback } = useRuntime();
+  const insets = useSafeAreaInsets();
   const [artworkSize, setArtworkSize] = useState(0);
   const { fallbackMessage } = getNowPlayingText(t, nowPlaying);
 
@@ -40,13 +44,14 @@ export function NowPlayingContent({ nowPlaying }: { nowPlaying: NowPlaying }): R
           <NowPlayingArtwork nowPlaying={nowPlaying} size={artworkSize} radius={RADIUS.group} />
         )}
       </View>
-      <View style={styles.controls}>
+      <SnackbarAnchor style={[styles.controls, { paddingBottom: insets.bottom }]}>
         {nowPlaying.type === 'track' ? (
           <TrackControls track={nowPlaying.track} />
         ) : (
           <StationControls radio={nowPlaying.radio} />
         )}
-      </View>
+        <NowPlayingShortcuts nowPlaying={nowPlaying} />
+      </SnackbarAnchor>
     </>
   );
 }

@@ -18,7 +18,7 @@ export function StationControls({ radio }: { radio: ActiveRadioState }): ReactEl
 
   return (
     <>
-      <Text variant="headline" numberOfLines={2}>
+      <Text role="heading" variant="headline" numberOfLines={2}>
         {radio.station.name}
       </Text>
       <View style={styles.status}>

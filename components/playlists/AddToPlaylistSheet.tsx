@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { RADIUS, SIZES, SPACING } from '@/constants/tokens';
+import { RADIUS, SPACING } from '@/constants/tokens';
 import type { TrackSource } from '@/core/library/trackSource';
 import type { Playlist } from '@/database/schema/playlists';
 import { usePlaylists } from '@/hooks/usePlaylists';
 
-import { PlaylistCover } from './PlaylistCover';
+import { PlaylistArtwork } from './PlaylistArtwork';
 import { useAddToPlaylist } from './useAddToPlaylist';
 import { usePlaylistCaption } from './usePlaylistCaption';
 import { IconTile } from '../ui/IconTile';
@@ -30,9 +30,7 @@ function PlaylistRow({
     <ListRow
       title={playlist.name}
       subtitle={usePlaylistCaption(playlist.id)}
-      leading={
-        <PlaylistCover playlistId={playlist.id} size={SIZES.rowArtwork} radius={RADIUS.tile} />
-      }
+      leading={<PlaylistArtwork playlistId={playlist.id} radius={RADIUS.tile} />}
       onPress={onPress}
     />
   );

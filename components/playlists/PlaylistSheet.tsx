@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { RADIUS, SIZES } from '@/constants/tokens';
 import type { Playlist } from '@/database/schema/playlists';
 import { usePlaylistCounts } from '@/hooks/usePlaylists';
 
-import { PlaylistCover } from './PlaylistCover';
+import { PlaylistArtwork } from './PlaylistArtwork';
 import { usePlaylistActions } from './usePlaylistActions';
 import { usePlaylistCaption } from './usePlaylistCaption';
 import { TrackSourceSheet } from '../tracks/TrackSourceSheet';
@@ -27,9 +26,7 @@ export function PlaylistSheet({ playlist, onDelete, onClose }: PlaylistSheetProp
   const sheetProps = {
     title: playlist.name,
     subtitle: usePlaylistCaption(playlist.id),
-    leading: (
-      <PlaylistCover playlistId={playlist.id} size={SIZES.rowArtwork} radius={RADIUS.artwork} />
-    ),
+    leading: <PlaylistArtwork playlistId={playlist.id} />,
     onClose,
   };
 

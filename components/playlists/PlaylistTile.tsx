@@ -5,7 +5,7 @@ import { useAppNavigation } from '@/contexts/AppNavigationContext';
 import { useOverlay } from '@/contexts/OverlayContext';
 import type { Playlist } from '@/database/schema/playlists';
 
-import { PlaylistCover } from './PlaylistCover';
+import { PlaylistArtwork } from './PlaylistArtwork';
 import { PlaylistSheet } from './PlaylistSheet';
 import { usePlaylistCaption } from './usePlaylistCaption';
 import { Tile } from '../list/Tile';
@@ -24,7 +24,7 @@ export function PlaylistTile({
     <Tile
       title={playlist.name}
       caption={usePlaylistCaption(playlist.id)}
-      artwork={<PlaylistCover playlistId={playlist.id} size={width} radius={RADIUS.card} />}
+      artwork={<PlaylistArtwork playlistId={playlist.id} size={width} radius={RADIUS.card} />}
       width={width}
       onPress={() => openPlaylist(playlist.id)}
       onLongPress={() =>

@@ -7,7 +7,7 @@ import { usePlaylistCounts } from '@/hooks/usePlaylists';
 import type { TrackListController } from '@/hooks/useTrackList';
 
 import { EmptyPlaylist } from './EmptyPlaylist';
-import { PlaylistCover } from './PlaylistCover';
+import { PlaylistArtwork } from './PlaylistArtwork';
 import { SummaryHeader } from './SummaryHeader';
 import { UnavailableNotice } from './UnavailableNotice';
 import { DETAIL_ARTWORK_SIZE } from '../library/DetailHeader';
@@ -35,7 +35,7 @@ export function PlaylistTrackList({
       trackCount={trackCount}
       title={playlist.name}
       artwork={
-        <PlaylistCover playlistId={playlist.id} size={DETAIL_ARTWORK_SIZE} radius={RADIUS.card} />
+        <PlaylistArtwork playlistId={playlist.id} size={DETAIL_ARTWORK_SIZE} radius={RADIUS.card} />
       }
     >
       {unavailableCount > 0 && <UnavailableNotice unavailableCount={unavailableCount} />}

@@ -23,8 +23,8 @@ export function StationDialog({
 }: StationDialogProps): ReactElement {
   const { t } = useTranslation();
   const { submitStation } = useStationActions();
-  const runSave = useSaveAction();
-  const urlField = useRef<TextInput>(null);
+  const save = useSaveAction();
+  const urlInputRef = useRef<TextInput>(null);
   const [input, setInput] = useState(station);
   const [errors, setErrors] = useState<StationErrors>({ name: null, url: null });
 
@@ -33,7 +33,7 @@ export function StationDialog({
     setErrors({ ...errors, [field]: null });
   };
   const submitInput = (): void =>
-    void runSave('saveStation', async () => {
+    void save('saveStation', async () => {
       const inputErrors = await submitStation(input);
       if (inputErrors) setErrors(inputErrors);
       else onClose();
@@ -57,10 +57,10 @@ export function StationDialog({
         enterKeyHint="next"
         submitBehavior="submit"
         onChangeText={(text) => changeField('name', text)}
-        onSubmitEditing={() => urlField.current?.focus()}
+        onSubmitEditing={() => urlInputRef.current?.focus()}
       />
       <TextField
-        ref={urlField}
+        ref={urlInputRef}
         label={t('radio.url')}
         value={input.url}
         errorMessage={

@@ -2,14 +2,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { joinDetails } from '@/components/library/joinDetails';
+import { RowMenuButton } from '@/components/list/RowMenuButton';
 import { SwipeableRow } from '@/components/reorder/SwipeableRow';
 import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
-import { IconButton } from '@/components/ui/IconButton';
+import type { IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { useFormatters } from '@/contexts/FormattersContext';
 import { useOverlay } from '@/contexts/OverlayContext';
 import { useRuntime } from '@/contexts/RuntimeContext';
+import type { RadioState } from '@/core/radio/radioState';
 import type { RadioStation } from '@/database/schema/radioStations';
 import { useCurrentTimeMs } from '@/hooks/useCurrentTimeMs';
 import { useStationActions } from '@/hooks/useStations';
@@ -17,6 +19,15 @@ import { usePlaybackState } from '@/hooks/useStores';
 
 import { formatRadioStatus } from './formatRadioStatus';
 import { StationDialog } from './StationDialog';
+
+const STATUS_ICONS: Record<RadioState['status'], IconName> = {
+  idle: 'radio',
+  buffering: 'graphic-eq',
+  playing: 'graphic-eq',
+  paused: 'pause',
+  stalled: 'cloud-off',
+  error: 'error-outline',
+};
 
 export function StationRow({ station }: { station: RadioStation }): ReactElement {
   const { t } = useTranslation();
@@ -66,18 +77,11 @@ export function StationRow({ station }: { station: RadioStation }): ReactElement
         isMultiline
         leading={
           <IconTile
-            icon={activeRadio ? 'graphic-eq' : 'radio'}
+            icon={STATUS_ICONS[activeRadio?.status ?? 'idle']}
             isHighlighted={activeRadio !== null}
           />
         }
-        trailing={
-          <IconButton
-            icon="more-vert"
-            color="onSurfaceVariant"
-            label={t('common.moreOptionsFor', { name })}
-            onPress={showActions}
-          />
-        }
+        trailing={<RowMenuButton name={name} onPress={showActions} />}
         onPress={() => playback.playStation(station)}
         onLongPress={showActions}
       />

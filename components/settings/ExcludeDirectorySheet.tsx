@@ -7,6 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
+import { SPACING } from '@/constants/tokens';
 import type { Subdirectory } from '@/core/library/directoryListing';
 import { useDirectoryExclusion } from '@/hooks/useDirectoryExclusion';
 import { useDirectoryLabels } from '@/hooks/useDirectoryLabels';
@@ -81,6 +82,7 @@ export function ExcludeDirectorySheet({ onClose }: { onClose: () => void }): Rea
             data={listing.subdirectories}
             keyExtractor={({ path }) => path}
             renderItem={renderRow}
+            contentContainerStyle={styles.rows}
           />
         )}
       </View>
@@ -93,4 +95,5 @@ const styles = StyleSheet.create({
   headerText: { flex: 1 },
   // Fixed, so that the sheet does not jump from one directory to the next.
   content: { height: 440, flexShrink: 1 },
+  rows: { paddingVertical: SPACING.sm },
 });

@@ -3,7 +3,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Divider } from '@/components/ui/Divider';
 import { Text } from '@/components/ui/Text';
-import { SIZES, SPACING } from '@/constants/tokens';
+import { CONTENT_COLUMN_STYLE, SPACING } from '@/constants/tokens';
 
 interface ReadOnlyListProps {
   label: string;
@@ -26,7 +26,7 @@ export function ReadOnlyList({ label, items }: ReadOnlyListProps): ReactElement 
       data={items}
       renderItem={renderItem}
       ItemSeparatorComponent={Divider}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={CONTENT_COLUMN_STYLE}
     />
   );
 }
@@ -48,6 +48,5 @@ function renderItem({ item }: { item: ReadOnlyItem }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { width: '100%', maxWidth: SIZES.maxContentWidth, alignSelf: 'center' },
   item: { gap: 2, paddingHorizontal: SPACING.md, paddingVertical: 12 },
 });

@@ -17,18 +17,18 @@ export function SwitchSetting({
   children,
   ...rowProps
 }: SwitchSettingProps): ReactElement {
-  const [isOn, setIsOn] = useSetting(settingKey);
+  const [isEnabled, setIsEnabled] = useSetting(settingKey);
 
   return (
     <>
       <SettingRow
         {...rowProps}
         role="switch"
-        aria-checked={isOn}
-        detail={<SwitchIndicator value={isOn} />}
-        onPress={() => setIsOn(!isOn)}
+        aria-checked={isEnabled}
+        detail={<SwitchIndicator value={isEnabled} />}
+        onPress={() => setIsEnabled(!isEnabled)}
       />
-      {isOn && children}
+      {isEnabled && children}
     </>
   );
 }

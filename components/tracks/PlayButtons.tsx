@@ -14,6 +14,9 @@ interface PlayButtonsProps {
   isCompact?: boolean;
 }
 
+/** Gives an IconButton the outline of a Button. */
+const PILL_PROPS = { verticalInset: SPACING.xs, style: { width: 56 } };
+
 export function PlayButtons({ trackSource, isCompact = false }: PlayButtonsProps): ReactElement {
   const { t } = useTranslation();
   const { playSource, shuffleSource } = useTrackSourceActions();
@@ -25,8 +28,14 @@ export function PlayButtons({ trackSource, isCompact = false }: PlayButtonsProps
 
   return isCompact ? (
     <View style={styles.buttons}>
-      <IconButton icon="play-arrow" tone="primary" color="onPrimary" {...playProps} />
-      <IconButton icon="shuffle" tone="surfaceHigh" {...shuffleProps} />
+      <IconButton
+        icon="play-arrow"
+        tone="primary"
+        color="onPrimary"
+        {...PILL_PROPS}
+        {...playProps}
+      />
+      <IconButton icon="shuffle" tone="surfaceHigh" {...PILL_PROPS} {...shuffleProps} />
     </View>
   ) : (
     <View style={styles.buttons}>

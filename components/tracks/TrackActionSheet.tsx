@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Artwork } from '@/components/artwork/Artwork';
+import { getTrackArtworkProps } from '@/components/artwork/getTrackArtworkProps';
 import { joinDetails } from '@/components/library/joinDetails';
 import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
 import { useAppNavigation } from '@/contexts/AppNavigationContext';
@@ -65,7 +66,7 @@ export function TrackActionSheet({
     <ActionSheet
       title={track.title}
       subtitle={joinDetails([track.artist ?? t('common.unknownArtist'), track.album])}
-      leading={<Artwork trackId={id} name={track.album ?? track.title} />}
+      leading={<Artwork {...getTrackArtworkProps(track)} />}
       actions={actions.filter((action) => action !== false)}
       onClose={onClose}
     />

@@ -81,5 +81,5 @@ const styles = StyleSheet.create({
   field: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
   columns: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.md },
   label: { flex: 1 },
-  value: { flex: 2 },
+  value: { flex: 2, minWidth: 0 },
 });

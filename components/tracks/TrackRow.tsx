@@ -2,6 +2,7 @@ import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Artwork } from '@/components/artwork/Artwork';
+import { getTrackArtworkProps } from '@/components/artwork/getTrackArtworkProps';
 import { joinDetails } from '@/components/library/joinDetails';
 import { LoadingRow } from '@/components/list/LoadingRow';
 import { RowMenuButton } from '@/components/list/RowMenuButton';
@@ -24,7 +25,7 @@ export interface TrackRowAppearance {
   /** An artist whom the screen names already, and the row therefore does not. */
   omittedArtist?: string | null;
   omitsAlbum?: boolean;
-  /** The track number takes the place of the artwork. */
+  /** The track number replaces the artwork. */
   showsNumber?: boolean;
   showsFileName?: boolean;
 }
@@ -38,7 +39,7 @@ interface TrackRowProps
   /** For the queue, where one entry is current and not every entry of its track. */
   isCurrent?: boolean;
   extraActions?: readonly SheetAction[];
-  /** A control after the menu button. It takes the room of the duration. */
+  /** A control after the menu button. It replaces the duration. */
   trailing?: ReactNode;
 }
 
@@ -84,7 +85,7 @@ function LoadedTrackRow({
     !omitsAlbum && track.album,
   ]);
   const duration = track.durationMs !== null && formatClockTime(track.durationMs);
-  const hasRoomForDuration = !trailing && fontScale < LARGE_FONT_SCALE;
+  const showsDuration = !trailing && fontScale < LARGE_FONT_SCALE;
   const toggleSelection = (): void => onToggleSelection(index);
 
   const showActions = (): void =>
@@ -101,7 +102,7 @@ function LoadedTrackRow({
     isSelected === null
       ? {
           onPress: () => onPlay(index),
-          detail: hasRoomForDuration && (
+          detail: showsDuration && (
             <Text variant="secondary" isTabular>
               {duration}
             </Text>
@@ -125,7 +126,7 @@ function LoadedTrackRow({
         showsNumber ? (
           <TrackNumber trackNumber={track.trackNumber} isCurrent={isCurrent} />
         ) : (
-          <Artwork trackId={track.id} name={track.album ?? track.title} />
+          <Artwork {...getTrackArtworkProps(track)} />
         )
       }
       onLongPress={toggleSelection}
