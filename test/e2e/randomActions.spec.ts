@@ -76,6 +76,7 @@ test(`500 random actions log no error and overlap tracks only in a crossfade (se
   app,
   device,
   audio,
+  errorMonitor,
 }) => {
   test.slow();
   await music.writeTracks(TRACKS);
@@ -119,10 +120,11 @@ test(`500 random actions log no error and overlap tracks only in a crossfade (se
 
       const sourceLists = samples.map(({ audibleSources }) => audibleSources);
       sourceLists.flat().forEach(({ source }) => heardSources.add(source));
-      const overlaps = sourceLists.filter((sources) => sources.length > 1);
-      expect(overlaps.filter((sources) => !isCrossfadeEnabled || !isCrossfade(sources))).toEqual(
-        [],
+      const unexpectedOverlaps = sourceLists.filter(
+        (sources) => sources.length > 1 && !(isCrossfadeEnabled && isCrossfade(sources)),
       );
+      expect(unexpectedOverlaps).toEqual([]);
+      expect(errorMonitor.listUnexpectedErrors()).toEqual([]);
     });
   }
 
