@@ -1,18 +1,17 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 
-import { useRuntime } from '@/contexts/RuntimeContext';
 import type { Track } from '@/database/track';
 
-import { createRecordQuery } from './useRecord';
 import { usePlaybackState } from './useStores';
+import { useTrack } from './useTrack';
 
-/** Returns the previous track until the next one has loaded, so that no view of it flickers. */
-export function useCurrentTrack(): Track | null {
+/** Keeps the previous track during a track change or a relink, so that no view of it flickers. */
+export function useCurrentTrack(): Track | undefined {
   const trackId = usePlaybackState((state) => state.currentTrackId);
-  const { data: track } = useQuery({
-    ...createRecordQuery(useRuntime().recordLoaders, 'track', trackId),
-    placeholderData: trackId === null ? undefined : keepPreviousData,
-  });
+  const track = useTrack(trackId);
+  const [loadedTrack, setLoadedTrack] = useState(track);
+  const isLoading = trackId !== null && track === undefined;
 
-  return track ?? null;
+  if (!isLoading && track !== loadedTrack) setLoadedTrack(track);
+  return isLoading ? loadedTrack : track;
 }

@@ -11,7 +11,6 @@ import { PlayButtons } from '@/components/tracks/PlayButtons';
 import { SelectionBar } from '@/components/tracks/SelectionBar';
 import { TrackList } from '@/components/tracks/TrackList';
 import type { BrowsableTrackSource } from '@/core/library/trackSource';
-import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useScrollLabel } from '@/hooks/useScrollLabel';
 import { useSetting } from '@/hooks/useStores';
 import { usePrefetchTrackOrder, useTrackIds } from '@/hooks/useTrackIds';
@@ -21,7 +20,6 @@ const LIBRARY_SOURCE: BrowsableTrackSource = { type: 'library' };
 
 export function TracksScreen(): ReactElement {
   const { t } = useTranslation();
-  const isNarrow = useIsNarrow();
   const [sortOrder] = useSetting('trackSort');
   const trackIds = useTrackIds(LIBRARY_SOURCE);
   const trackList = useTrackList({ origin: LIBRARY_SOURCE, trackIds });
@@ -34,7 +32,7 @@ export function TracksScreen(): ReactElement {
       header={trackList.isSelecting && <SelectionBar trackList={trackList} />}
     >
       <LibraryGate isEmpty={trackIds?.length === 0}>
-        <ListToolbar leading={<PlayButtons trackSource={LIBRARY_SOURCE} isCompact={isNarrow} />}>
+        <ListToolbar leading={<PlayButtons trackSource={LIBRARY_SOURCE} isCollapsible />}>
           <SortButton settingKey="trackSort" prefetchOrder={prefetchOrder} />
         </ListToolbar>
         <ScanProgress />

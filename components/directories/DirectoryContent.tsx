@@ -8,7 +8,6 @@ import { SortButton } from '@/components/library/SortButton';
 import { PlayButtons } from '@/components/tracks/PlayButtons';
 import { TrackList } from '@/components/tracks/TrackList';
 import type { DirectoryListing } from '@/core/library/directoryListing';
-import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { useScrollLabel } from '@/hooks/useScrollLabel';
 import { useSetting } from '@/hooks/useStores';
 import type { TrackListController } from '@/hooks/useTrackList';
@@ -30,7 +29,6 @@ export function DirectoryContent({
   const { t } = useTranslation();
   const [sortOrder] = useSetting('directorySort');
   const [showsFileNames] = useSetting('showsFileNames');
-  const isNarrow = useIsNarrow();
   const subdirectorySection = useSubdirectorySection(listing);
   const getScrollLabel = useScrollLabel('track', sortOrder.field);
   const { directoryPath, trackIds } = listing;
@@ -39,9 +37,7 @@ export function DirectoryContent({
   return (
     <>
       <ListToolbar
-        leading={
-          <PlayButtons trackSource={{ type: 'directory', directoryPath }} isCompact={isNarrow} />
-        }
+        leading={<PlayButtons trackSource={{ type: 'directory', directoryPath }} isCollapsible />}
       >
         <SortButton
           settingKey="directorySort"

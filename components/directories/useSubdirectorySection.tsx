@@ -40,7 +40,7 @@ export function useSubdirectorySection({
             subdirectory={subdirectory}
             relativePath={path.slice(prefixLength)}
             containsCurrentTrack={
-              currentTrack !== null && isWithinDirectory(currentTrack.path, path)
+              currentTrack !== undefined && isWithinDirectory(currentTrack.path, path)
             }
           />
         )

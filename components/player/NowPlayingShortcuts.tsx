@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { CollapsibleButton } from '@/components/library/CollapsibleButton';
 import { Button } from '@/components/ui/Button';
 import { SPACING } from '@/constants/tokens';
 import { useAppNavigation } from '@/contexts/AppNavigationContext';
@@ -15,7 +16,7 @@ export function NowPlayingShortcuts({ nowPlaying }: { nowPlaying: NowPlaying }):
 
   return (
     <View style={styles.row}>
-      <Button
+      <CollapsibleButton
         variant="tonal"
         icon="tune"
         label={t('equalizer.title')}

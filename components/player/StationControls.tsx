@@ -18,7 +18,7 @@ export function StationControls({ radio }: { radio: ActiveRadioState }): ReactEl
 
   return (
     <>
-      <Text role="heading" variant="headline" numberOfLines={2}>
+      <Text role="heading" variant="headline" numberOfLines={2} style={styles.name}>
         {radio.station.name}
       </Text>
       <View style={styles.status}>
@@ -42,6 +42,7 @@ export function StationControls({ radio }: { radio: ActiveRadioState }): ReactEl
 }
 
 const styles = StyleSheet.create({
+  name: { marginTop: SPACING.xs },
   status: {
     flexDirection: 'row',
     flexWrap: 'wrap',

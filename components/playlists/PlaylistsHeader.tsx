@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { CollapsibleButton } from '@/components/library/CollapsibleButton';
 import { SPACING } from '@/constants/tokens';
 import { useOverlay } from '@/contexts/OverlayContext';
 import { useSnackbar } from '@/contexts/SnackbarContext';
 import { COLLECTION_IDS } from '@/core/library/trackSource';
-import { useIsNarrow } from '@/hooks/useIsNarrow';
 
 import { CollectionRow } from './CollectionRow';
 import { NewPlaylistDialog } from './NewPlaylistDialog';
@@ -21,7 +21,6 @@ export function PlaylistsHeader({ hasPlaylists }: { hasPlaylists: boolean }): Re
   const { showOverlay } = useOverlay();
   const { showSnackbar } = useSnackbar();
   const startImport = usePlaylistImport();
-  const isNarrow = useIsNarrow();
 
   const showNewPlaylistDialog = (): void =>
     showOverlay((close) => (
@@ -30,11 +29,6 @@ export function PlaylistsHeader({ hasPlaylists }: { hasPlaylists: boolean }): Re
         onClose={close}
       />
     ));
-  const newAction = {
-    icon: 'add',
-    label: t('playlists.new'),
-    onPress: showNewPlaylistDialog,
-  } as const;
 
   return (
     <>
@@ -49,11 +43,12 @@ export function PlaylistsHeader({ hasPlaylists }: { hasPlaylists: boolean }): Re
         </Text>
         <View style={styles.buttons}>
           <IconButton icon="file-open" label={t('playlistFiles.import')} onPress={startImport} />
-          {isNarrow ? (
-            <IconButton {...newAction} tone="surfaceHigh" />
-          ) : (
-            <Button {...newAction} variant="tonal" style={styles.newButton} />
-          )}
+          <CollapsibleButton
+            variant="tonal"
+            icon="add"
+            label={t('playlists.new')}
+            onPress={showNewPlaylistDialog}
+          />
         </View>
       </View>
       {!hasPlaylists && (
@@ -72,6 +67,5 @@ const styles = StyleSheet.create({
   toolbar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', padding: SPACING.md },
   heading: { flexGrow: 1 },
   buttons: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  newButton: { flexShrink: 1 },
   hint: { alignItems: 'center', gap: SPACING.xs, padding: SPACING.xl },
 });

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CollapsibleButton } from '@/components/library/CollapsibleButton';
 import { useOverlay } from '@/contexts/OverlayContext';
 import type { TrackId } from '@/database/track';
-import { useIsNarrow } from '@/hooks/useIsNarrow';
 
 import { AddToPlaylistSheet } from '../playlists/AddToPlaylistSheet';
-import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 
 interface QueueActionsProps {
@@ -17,7 +16,6 @@ interface QueueActionsProps {
 export function QueueActions({ trackIds, onClear }: QueueActionsProps): ReactElement {
   const { t } = useTranslation();
   const { showOverlay } = useOverlay();
-  const isNarrow = useIsNarrow();
 
   const showPicker = (): void =>
     showOverlay((close) => (
@@ -27,11 +25,12 @@ export function QueueActions({ trackIds, onClear }: QueueActionsProps): ReactEle
   return (
     <>
       <IconButton icon="playlist-add" label={t('queue.addToPlaylist')} onPress={showPicker} />
-      {isNarrow ? (
-        <IconButton icon="delete-sweep" label={t('queue.clear')} onPress={onClear} />
-      ) : (
-        <Button variant="text" label={t('queue.clear')} onPress={onClear} />
-      )}
+      <CollapsibleButton
+        variant="text"
+        icon="delete-sweep"
+        label={t('queue.clear')}
+        onPress={onClear}
+      />
     </>
   );
 }

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
+import { CollapsibleButton } from '@/components/library/CollapsibleButton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
@@ -12,8 +13,6 @@ import type { Subdirectory } from '@/core/library/directoryListing';
 import { useDirectoryExclusion } from '@/hooks/useDirectoryExclusion';
 import { useDirectoryLabels } from '@/hooks/useDirectoryLabels';
 import { useDirectoryListing } from '@/hooks/useDirectoryListing';
-
-import { RowActionButton } from './RowActionButton';
 
 export function ExcludeDirectorySheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
@@ -36,10 +35,11 @@ export function ExcludeDirectorySheet({ onClose }: { onClose: () => void }): Rea
       subtitle={t('common.trackCount', { count: trackCount })}
       onPress={() => setOpenedPaths([...openedPaths, path])}
       trailing={
-        <RowActionButton
+        <CollapsibleButton
+          variant="text"
           icon="folder-off"
-          text={t('excludedDirectories.exclude')}
-          label={getExcludeLabel(path)}
+          label={t('excludedDirectories.exclude')}
+          aria-label={getExcludeLabel(path)}
           onPress={() => excludeDirectory(path)}
         />
       }

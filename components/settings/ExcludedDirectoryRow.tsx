@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CollapsibleButton } from '@/components/library/CollapsibleButton';
 import { getParentPath } from '@/core/library/paths';
 import { useDirectoryExclusion } from '@/hooks/useDirectoryExclusion';
 import { useDirectoryLabels } from '@/hooks/useDirectoryLabels';
 
-import { RowActionButton } from './RowActionButton';
 import { SettingRow } from './SettingRow';
 
 export function ExcludedDirectoryRow({ directoryPath }: { directoryPath: string }): ReactElement {
@@ -21,10 +21,11 @@ export function ExcludedDirectoryRow({ directoryPath }: { directoryPath: string 
       // The spaces let a long path wrap between its segments.
       subtitle={getDirectoryLocation(getParentPath(directoryPath)).replaceAll('/', ' / ')}
       trailing={
-        <RowActionButton
+        <CollapsibleButton
+          variant="text"
           icon="visibility"
-          text={t('excludedDirectories.include')}
-          label={t('excludedDirectories.includeNamed', { name })}
+          label={t('excludedDirectories.include')}
+          aria-label={t('excludedDirectories.includeNamed', { name })}
           onPress={() => setExcluded(directoryPath, false)}
         />
       }

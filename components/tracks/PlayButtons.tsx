@@ -2,45 +2,40 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { CollapsibleButton } from '@/components/library/CollapsibleButton';
 import { Button } from '@/components/ui/Button';
-import { IconButton } from '@/components/ui/IconButton';
 import { SPACING } from '@/constants/tokens';
 import type { TrackSource } from '@/core/library/trackSource';
 import { useTrackSourceActions } from '@/hooks/useTrackSourceActions';
 
 interface PlayButtonsProps {
   trackSource: TrackSource;
-  /** Shows icons without their labels. */
-  isCompact?: boolean;
+  /** Shows icons without their labels in a narrow layout. */
+  isCollapsible?: boolean;
 }
 
-/** Gives an IconButton the outline of a Button. */
-const PILL_PROPS = { verticalInset: SPACING.xs, style: { width: 56 } };
-
-export function PlayButtons({ trackSource, isCompact = false }: PlayButtonsProps): ReactElement {
+export function PlayButtons({
+  trackSource,
+  isCollapsible = false,
+}: PlayButtonsProps): ReactElement {
   const { t } = useTranslation();
   const { playSource, shuffleSource } = useTrackSourceActions();
-  const playProps = { label: t('common.play'), onPress: () => void playSource(trackSource) };
-  const shuffleProps = {
-    label: t('common.shuffle'),
-    onPress: () => void shuffleSource(trackSource),
-  };
+  const ActionButton = isCollapsible ? CollapsibleButton : Button;
 
-  return isCompact ? (
+  return (
     <View style={styles.buttons}>
-      <IconButton
+      <ActionButton
+        variant="filled"
         icon="play-arrow"
-        tone="primary"
-        color="onPrimary"
-        {...PILL_PROPS}
-        {...playProps}
+        label={t('common.play')}
+        onPress={() => void playSource(trackSource)}
       />
-      <IconButton icon="shuffle" tone="surfaceHigh" {...PILL_PROPS} {...shuffleProps} />
-    </View>
-  ) : (
-    <View style={styles.buttons}>
-      <Button icon="play-arrow" {...playProps} />
-      <Button icon="shuffle" variant="tonal" {...shuffleProps} />
+      <ActionButton
+        variant="tonal"
+        icon="shuffle"
+        label={t('common.shuffle')}
+        onPress={() => void shuffleSource(trackSource)}
+      />
     </View>
   );
 }
