@@ -13,15 +13,16 @@ body,
   margin: 0;
 }
 
+/* The app replaces this color as soon as it has read the theme. */
 body {
   overflow: hidden;
+  background: canvas;
 }
 
 /* As on a phone, a drag selects no text, nothing scrolls the screen, and scroll bars take no width. */
 #root {
   display: flex;
   overflow: clip;
-  background: canvas;
   user-select: none;
 }
 
