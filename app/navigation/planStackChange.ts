@@ -2,7 +2,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import { isWithinDirectory } from '@/core/library/paths';
 
-export interface StackRoute {
+interface StackRoute {
   name: string;
   params?: object;
 }

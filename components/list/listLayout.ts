@@ -1,6 +1,6 @@
 import type { ListSection } from './listSection';
 
-export interface SectionLayout {
+interface SectionLayout {
   section: ListSection;
   columnCount: number;
   firstRowIndex: number;

@@ -14,7 +14,7 @@ interface IconProps {
   color?: ColorRole;
 }
 
-/** Icons that follow the reading direction. Media symbols follow the tape, and are not mirrored. */
+/** Icons that follow the reading direction. Playback symbols are not mirrored. */
 const DIRECTIONAL_ICON_NAMES: ReadonlySet<IconName> = new Set([
   'arrow-back',
   'arrow-forward',

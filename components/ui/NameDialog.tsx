@@ -58,9 +58,6 @@ export function NameDialog({
         autoFocus
         selectTextOnFocus={name === initialName}
         enterKeyHint="done"
-        submitBehavior="submit"
-        // react-native-web does not know submitBehavior.
-        blurOnSubmit={false}
         onChangeText={changeName}
         onSubmitEditing={() => void submitName()}
       />

@@ -31,13 +31,13 @@ export function Slider({
   const { value, range, onCommit } = sliderValue;
   const { colors, isRightToLeft } = useTheme();
   const styles = useStyles();
-  // Held during a drag, so that a changing `value` does not pull the thumb from under the finger.
-  const [heldValue, setHeldValue] = useState<number | null>(null);
+  // Replaces `value` during a drag, so that a changing `value` does not move the thumb.
+  const [dragStartValue, setDragStartValue] = useState<number | null>(null);
   // The library warns about an empty range, as that of a track of unknown duration is.
   const rangeLength = Math.max(range.max - range.min, 1);
 
   const startDrag = (): void => {
-    setHeldValue(value);
+    setDragStartValue(value);
     void selectionAsync();
   };
   const continueDrag = (draggedValue: number): void => {
@@ -45,7 +45,7 @@ export function Slider({
     onDrag?.(draggedValue);
   };
   const commitValue = (nextValue: number): void => {
-    setHeldValue(null);
+    setDragStartValue(null);
     if (!disabled) onCommit(nextValue);
   };
 
@@ -56,11 +56,13 @@ export function Slider({
         isRightToLeft ? 'left' : 'right',
       )}
       aria-disabled={disabled}
+      // react-native-web cancels a drag during which an ancestor loses the focus.
+      onPointerDown={({ currentTarget }) => currentTarget.focus()}
       style={[styles.focusRing, disabled && styles.disabled, style]}
     >
       <View aria-hidden>
         <NativeSlider
-          value={heldValue ?? value}
+          value={dragStartValue ?? value}
           minimumValue={range.min}
           maximumValue={range.min + rangeLength}
           step={step || rangeLength / CONTINUOUS_STEP_COUNT}

@@ -23,7 +23,7 @@ export function SnackbarHost({ isAtTop }: SnackbarHostProps): ReactElement {
       behavior="padding"
       // The keyboard covers the bars, so its height replaces bottomOffset instead of adding to it.
       keyboardVerticalOffset={-bottomOffset}
-      style={[styles.host, !isAtTop && styles.atBottom]}
+      style={[styles.host, isAtTop ? styles.atTop : styles.atBottom]}
     >
       {/* Always mounted: a live region announces changes, not its first content. */}
       <View
@@ -38,7 +38,8 @@ export function SnackbarHost({ isAtTop }: SnackbarHostProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  host: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'box-none' },
-  atBottom: { justifyContent: 'flex-end' },
+  host: { position: 'absolute', start: 0, end: 0, overflow: 'hidden', pointerEvents: 'box-none' },
+  atTop: { top: 0 },
+  atBottom: { bottom: 0 },
   region: { alignItems: 'center', paddingHorizontal: SPACING.sm, pointerEvents: 'box-none' },
 });

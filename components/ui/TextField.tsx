@@ -35,6 +35,10 @@ export function TextField({ label, errorMessage, ...inputProps }: TextFieldProps
         placeholderTextColor={colors.onSurfaceVariant}
         cursorColor={colors.primary}
         selectionHandleColor={colors.primary}
+        // The field keeps the focus, so that rejected text can be corrected.
+        submitBehavior="submit"
+        // react-native-web does not know submitBehavior.
+        blurOnSubmit={false}
         {...inputProps}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
