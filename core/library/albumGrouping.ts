@@ -18,22 +18,20 @@ export function getDirectoryDiscNumber(directoryPath: string): number | null {
 }
 
 /** Identifies the tracks of one directory with one album title. A disc directory counts as its parent. */
-export function getAlbumGroupId(directoryPath: string, album: string): number {
+export function getAlbumGroupId(directoryPath: string, normalizedAlbum: string): number {
   const isDisc = getDirectoryDiscNumber(directoryPath) !== null;
-  return hashText(
-    `${isDisc ? getParentPath(directoryPath) : directoryPath}\t${normalizeText(album)}`,
-  );
+  return hashText(`${isDisc ? getParentPath(directoryPath) : directoryPath}\t${normalizedAlbum}`);
 }
 
 /** An album is its title and its artist. One by various artists, null, is its directory's own. */
 export function getAlbumId(
   albumGroupId: number,
-  album: string,
+  normalizedAlbum: string,
   albumArtist: string | null,
 ): number {
   return albumArtist === null
     ? albumGroupId
-    : hashText(`${normalizeText(albumArtist)}\n${normalizeText(album)}`);
+    : hashText(`${normalizeText(albumArtist)}\n${normalizedAlbum}`);
 }
 
 /** Counts tracks by artist id. The smallest spelling stands for the others, whatever the row order. */

@@ -53,10 +53,11 @@ export function interpretTags(
   const firstArtist = credits[0]?.name ?? null;
   const normalizedTitle = normalizeText(title);
   const normalizedArtist = normalizeText(artist ?? '');
+  const normalizedAlbum = normalizeText(album ?? '');
   const directoryName = isVolumePath(directoryPath) ? '' : getBaseName(directoryPath);
 
   // The album of this track alone. Regrouping rewrites the row only where its group disagrees.
-  const albumGroupId = album === null ? null : getAlbumGroupId(directoryPath, album);
+  const albumGroupId = album === null ? null : getAlbumGroupId(directoryPath, normalizedAlbum);
   const resolvedAlbumArtist = albumArtist ?? (tags.isCompilation ? null : firstArtist);
 
   return {
@@ -72,15 +73,13 @@ export function interpretTags(
     albumArtist,
     albumGroupId,
     albumId:
-      album === null || albumGroupId === null
-        ? null
-        : getAlbumId(albumGroupId, album, resolvedAlbumArtist),
+      albumGroupId === null ? null : getAlbumId(albumGroupId, normalizedAlbum, resolvedAlbumArtist),
     resolvedAlbumArtist: album && resolvedAlbumArtist,
     isCompilation: tags.isCompilation,
     trackNumber: tags.trackNumber ?? parsedName.trackNumber,
     discNumber: tags.discNumber ?? getDirectoryDiscNumber(directoryPath) ?? parsedName.discNumber,
     year: tags.year,
     hasArtwork: tags.hasArtwork,
-    searchText: `${normalizedTitle} ${normalizedArtist} ${normalizeText(album ?? '')} ${normalizeText(fileName)} ${normalizeText(directoryName)}`,
+    searchText: `${normalizedTitle} ${normalizedArtist} ${normalizedAlbum} ${normalizeText(fileName)} ${normalizeText(directoryName)}`,
   };
 }

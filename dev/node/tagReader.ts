@@ -1,5 +1,4 @@
 import { closeSync, fstatSync, openSync, readSync } from 'node:fs';
-import { join } from 'node:path';
 
 import { INTERNAL_VOLUME_ID } from '@/services/mediaIndex';
 import type { TagReader } from '@/services/tagReader';
@@ -22,6 +21,6 @@ function openByteSource(filePath: string): ByteSource {
 /** Reads library paths whose internal volume is `musicDirectory`. */
 export function createNodeTagReader(musicDirectory: string): TagReader {
   return createTagReader(async (path) =>
-    openByteSource(join(musicDirectory, path.slice(INTERNAL_VOLUME_ID.length))),
+    openByteSource(musicDirectory + path.slice(INTERNAL_VOLUME_ID.length)),
   );
 }

@@ -33,7 +33,7 @@ function listFieldValues(
 }
 
 function cleanNames(values: readonly unknown[] = []): string[] {
-  return [...new Set(values.flatMap((value) => cleanText(value) ?? []))];
+  return [...new Set(values.map(cleanText))].filter((name) => name !== null);
 }
 
 export function extractTags(metadata: IAudioMetadata): AudioTags {

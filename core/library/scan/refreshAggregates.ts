@@ -34,7 +34,8 @@ async function findAlbumReassignments(
       const resolvedAlbumArtist = resolveAlbumArtist(member);
       if (resolvedAlbumArtist === member.resolvedAlbumArtist) return [];
 
-      const albumId = getAlbumId(member.albumGroupId, member.album, resolvedAlbumArtist);
+      const normalizedAlbum = normalizeText(member.album);
+      const albumId = getAlbumId(member.albumGroupId, normalizedAlbum, resolvedAlbumArtist);
       staleAlbumIds.add(member.albumId).add(albumId);
       return member.trackIds.map((id) => ({ id, albumId, resolvedAlbumArtist }));
     });
