@@ -6,7 +6,7 @@ import { isTrackNotRelinked } from './reversibleRelinks';
 import { deleteTracks } from './scannedTracks';
 import { isTrackAvailable, listTrackIdsWhere } from '../library/tracks';
 import { tracks, type TrackRow } from '../schema/tracks';
-import { isInList, jsonEach, jsonObject, listObjects } from '../sql/jsonQueries';
+import { isInList, jsonEach, jsonObject, listObjects, listValues } from '../sql/jsonQueries';
 import type { TrackId, TrackMove } from '../track';
 
 /** The properties of a track by which it is recognized at another path. */
@@ -38,7 +38,16 @@ export function listMoveSourceIds(session: Session): Promise<TrackId[]> {
     sharesValueWith(tracks.sizeBytes, isTrackAvailable),
     and(isNull(tracks.sizeBytes), sharesValueWith(tracks.durationMs, isTrackAvailable)),
   );
-  return listTrackIdsWhere(session, and(isTrackMissing, hasCounterpart));
+  // In the order of insertion, a chunk of moves touches few albums and pages. `+` keeps SQLite
+  // from scanning the table to get that order.
+  return listValues(
+    session,
+    session
+      .select({ id: tracks.id })
+      .from(tracks)
+      .where(and(isTrackMissing, hasCounterpart))
+      .orderBy(sql`+rowid`),
+  );
 }
 
 /** Lists the available counterparts of listMoveSourceIds. */
