@@ -1,4 +1,4 @@
-import { QueryCache, QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryCache, QueryClient } from '@tanstack/react-query';
 
 import type { ErrorReporter } from '@/core/errors/errorReporter';
 import type { Database, DataTopic } from '@/database/database';
@@ -13,6 +13,8 @@ const UNUSED_QUERY_RETENTION_MS = 30_000;
 
 /** A cached read stays fresh until a transaction changes one of the topics in its `meta`. */
 export function createQueryClient(database: Database, errorReporter: ErrorReporter): QueryClient {
+  // The default is one timer per query, which makes React commit the rows of a batch one by one.
+  notifyManager.setScheduler(queueMicrotask);
   const queryClient = new QueryClient({
     queryCache: new QueryCache({
       onError: (error, query) => errorReporter.logError(String(query.queryKey[0]), error),
