@@ -59,7 +59,14 @@ test('overlapping runs of one query each return their own rows', async () => {
   await executeQuery('select ?', [0]);
   const results = await Promise.all([1, 2, 3].map((id) => executeQuery('select ?', [id])));
   expect(results).toEqual([[[1]], [[2]], [[3]]]);
-  expect(openStatements.size).toBe(1);
+  expect(openStatements.size).toBe(3);
+});
+
+test('overlapping runs reuse the statements of earlier overlapping runs', async () => {
+  const { executeQuery, prepareAsync } = await openTestConnection();
+  await Promise.all([1, 2].map((id) => executeQuery('select ?', [id])));
+  await Promise.all([3, 4].map((id) => executeQuery('select ?', [id])));
+  expect(prepareAsync).toHaveBeenCalledTimes(2);
 });
 
 test('a read sees every earlier write and no later one', async () => {

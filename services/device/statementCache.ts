@@ -12,21 +12,18 @@ export interface StatementCache {
 
 /** Saves a repeated query the two round trips of preparing and finalizing its statement. */
 export function createStatementCache(database: SQLiteDatabase): StatementCache {
-  // A Map iterates in insertion order, so the first key is the least recently used.
-  const idleStatements = new Map<string, SQLiteStatement>();
+  // The least recently used comes first. A query whose runs overlap has several statements.
+  const idleStatements: { query: string; statement: SQLiteStatement }[] = [];
 
   function removeIdleStatement(query: string): SQLiteStatement | undefined {
-    const statement = idleStatements.get(query);
-    idleStatements.delete(query);
-    return statement;
+    const index = idleStatements.findIndex((entry) => entry.query === query);
+    return index === -1 ? undefined : idleStatements.splice(index, 1)[0]?.statement;
   }
 
   async function releaseStatement(query: string, statement: SQLiteStatement): Promise<void> {
-    if (idleStatements.has(query)) return statement.finalizeAsync();
-    idleStatements.set(query, statement);
-    if (idleStatements.size > MAX_IDLE_STATEMENT_COUNT) {
-      const [oldestQuery = query] = idleStatements.keys();
-      await removeIdleStatement(oldestQuery)?.finalizeAsync();
+    idleStatements.push({ query, statement });
+    if (idleStatements.length > MAX_IDLE_STATEMENT_COUNT) {
+      await idleStatements.shift()?.statement.finalizeAsync();
     }
   }
 
