@@ -4,15 +4,20 @@ import { createTagReader } from '@/services/tags/createTagReader';
 
 import { createFileEdgesLoader, type FileEdges } from './fileEdges';
 import { sendRequest } from './serverRequests';
-import { getPathUrl, ROUTES, UNREADABLE_FILE_SIZE } from '../server/protocol';
+import {
+  getPathUrl,
+  MAX_FILE_EDGES_PATH_COUNT,
+  ROUTES,
+  UNREADABLE_FILE_SIZE,
+} from '../server/protocol';
 
 interface Segment {
   offset: number;
   bytes: Uint8Array;
 }
 
-/** Files that are opened together share one request. */
-const CONCURRENT_READ_COUNT = 32;
+/** Several requests' worth, so that the server reads files while the earlier ones are parsed. */
+const CONCURRENT_READ_COUNT = 4 * MAX_FILE_EDGES_PATH_COUNT;
 /** Past the head, the parser is reading a large cover or counting frames, so it will read on. */
 const MIN_RANGE_BYTES = 1024 * 1024;
 
@@ -54,6 +59,8 @@ export function createBrowserTagReader(): TagReader {
     if (edges === undefined || edges.sizeBytes === UNREADABLE_FILE_SIZE) {
       throw new Error(`openFile failed: path=${path}`);
     }
+    // The files of one response would otherwise all be parsed in a single task.
+    await new Promise((resolve) => setTimeout(resolve));
     return createByteSource(path, edges);
   }
 
