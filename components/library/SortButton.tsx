@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { startTransition, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -25,13 +25,16 @@ export function SortButton<Key extends SortSettingKey>({
   const { showOverlay } = useOverlay();
   const [{ field, direction }] = useSetting<SortSettingKey>(sheetProps.settingKey);
   const label = fieldLabel ?? t(`sort.fields.${field}`);
+  // As a transition, the closing renders while SQLite reads the new order, and not before it.
+  const showSheet = (): void =>
+    showOverlay((close) => <SortSheet {...sheetProps} onClose={() => startTransition(close)} />);
 
   return (
     <PressableSurface
       aria-label={t('sort.current', { field: label, direction: t(`sort.${direction}`) })}
       radius={RADIUS.full}
       verticalInset={SPACING.xs}
-      onPress={() => showOverlay((close) => <SortSheet {...sheetProps} onClose={close} />)}
+      onPress={showSheet}
       style={styles.button}
     >
       <Text variant="label" color="onSurfaceVariant" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>

@@ -14,13 +14,13 @@ import { Icon } from '../ui/Icon';
 const SLIDER_KEYS: Record<string, string> = { Home: 'End', End: 'Home' };
 
 /** A vertical slider to a keyboard and a screen reader: a higher value is nearer the top. */
-export function DragHandle({ title }: { title: string }): ReactElement {
+export function DragHandle({ label }: { label: string }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { index, rowCount, onHandleMove, onHandleRender } = useRowPosition();
   const startDrag = useReorderableDrag();
   const sliderProps = getSliderProps({
-    label: t('reorder.moveTrack', { title }),
+    label,
     value: rowCount - index,
     valueText: t('reorder.position', { position: index + 1, total: rowCount }),
     range: { min: 1, max: rowCount },

@@ -39,7 +39,7 @@ export const EditableTrackRow = memo(function EditableTrackRow({
   const { t } = useTranslation();
   const styles = useStyles();
   const { showOverlay } = useOverlay();
-  const title = useTrack(rowProps.trackId)?.title ?? '';
+  const moveLabel = t('reorder.moveTrack', { title: useTrack(rowProps.trackId)?.title ?? '' });
 
   const moveActions = useMoveActions({ canMoveUp, canMoveDown, moveBy });
   const removeAction = createRemoveAction({ removeLabel, removeEntries }, [entryId]);
@@ -49,11 +49,7 @@ export const EditableTrackRow = memo(function EditableTrackRow({
     label: t('reorder.move'),
     onPress: () =>
       showOverlay((close) => (
-        <ActionSheet
-          title={t('reorder.moveTrack', { title })}
-          actions={moveActions}
-          onClose={close}
-        />
+        <ActionSheet title={moveLabel} actions={moveActions} onClose={close} />
       )),
   };
 
@@ -68,7 +64,7 @@ export const EditableTrackRow = memo(function EditableTrackRow({
       <TrackRow
         {...rowProps}
         extraActions={moveActions.length > 0 ? [moveMenuAction, removeAction] : [removeAction]}
-        trailing={<DragHandle title={title} />}
+        trailing={<DragHandle label={moveLabel} />}
         accessibilityActions={gestureActions.map(({ label }) => ({ name: label, label }))}
         onAccessibilityAction={({ nativeEvent }) =>
           gestureActions.find(({ label }) => label === nativeEvent.actionName)?.onPress()
