@@ -9,6 +9,7 @@ import { TabButton } from '@/components/navigation/TabButton';
 import { renderTab } from './layouts';
 import { LibraryStack } from './LibraryStack';
 import type { TabParams } from './routes';
+import { usePreloadedTabCount } from './usePreloadedTabCount';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
@@ -54,11 +55,16 @@ function renderBars(props: BottomTabBarProps): ReactElement {
 }
 
 export function LibraryTabs(): ReactElement {
+  const preloadedTabs = TABS.slice(0, usePreloadedTabCount(TABS.length));
+
   return (
     <Tabs.Navigator
       tabBar={renderBars}
       screenLayout={renderTab}
-      screenOptions={{ headerShown: false }}
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        lazy: !preloadedTabs.some(({ name }) => route.name === `${name}Tab`),
+      })}
     >
       {TAB_SCREENS}
     </Tabs.Navigator>

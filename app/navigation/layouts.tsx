@@ -21,7 +21,7 @@ function BarsBackdrop({ children }: PropsWithChildren): ReactElement {
   );
 }
 
-/** `visibility` keeps a hidden tab's layout, so returning to it lays out and renders no row. */
+/** A browser keeps a hidden tab's styles and layout, and skips it when it recalculates either. */
 function TabScene({ children }: PropsWithChildren): ReactElement {
   return <View style={[styles.scene, !useIsFocused() && styles.hidden]}>{children}</View>;
 }
@@ -73,5 +73,5 @@ export function renderSlidingScreen({ children }: PropsWithChildren): ReactEleme
 
 const styles = StyleSheet.create({
   scene: { flex: 1 },
-  hidden: { visibility: 'hidden' },
+  hidden: { contentVisibility: 'hidden' },
 });

@@ -22,6 +22,7 @@ declare module 'react-native' {
   }
 
   interface ViewStyle {
+    contentVisibility?: 'hidden';
     touchAction?: 'none';
     visibility?: 'visible' | 'hidden';
   }

@@ -113,7 +113,7 @@ test('scans and plays names with reserved characters', async ({ page, music, app
   await expectRowTitles(page, fileNames);
 
   for (const fileName of fileNames) {
-    await page.getByText(fileName, { exact: true }).click();
+    await page.getByText(fileName, { exact: true }).filter({ visible: true }).click();
     await audio.expectAudible(getPath(fileName));
   }
 });

@@ -16,7 +16,7 @@ test('each tab keeps its stack and scroll position, and a hidden one takes no fo
   const expectedBox = await row.boundingBox();
 
   await openTab(page, 'Playlists');
-  await expect(page.getByText('Song 018')).toBeHidden();
+  await expect(page.getByText('Song 018').filter({ visible: true })).toHaveCount(0);
   await getButton(page, 'Search').press('Shift+Tab');
   await expect(page.locator('#root :focus')).toHaveCount(0);
 
@@ -88,4 +88,13 @@ test('a link in Now Playing closes it, so that Back leads to the library', async
   await getButton(page, 'Back').click();
 
   await expect(page.getByRole('heading', { name: 'Rock' })).toBeVisible();
+});
+
+test('mounts a tab before its first visit, hidden', async ({ page, music, app }) => {
+  await music.writeTracks({ 'Music/Rock/One.mp3': { durationMs: 500 } });
+  await app.openScanned();
+  const emptyTitle = page.getByText('No playlists yet');
+
+  await expect(emptyTitle).toBeAttached();
+  await expect(emptyTitle).toBeHidden();
 });

@@ -4,6 +4,7 @@ import {
   getButton,
   getRow,
   openTab,
+  suspendFileCopies,
   suspendTagReads,
 } from './support/browsing';
 import { expect, test } from './support/fixtures';
@@ -63,8 +64,11 @@ test('on iOS the empty state explains file sharing, and imports picked files', a
   await app.openScanned();
   await device.switchToIos();
   await getButton(page, 'Not now').click();
-  await expect(page.getByText(/with the Files app or with Finder/)).toBeVisible();
+  await expect(
+    page.getByText(/with the Files app or with Finder/).filter({ visible: true }),
+  ).toBeVisible();
 
+  const resumeFileCopies = await suspendFileCopies(page);
   await getButton(page, 'Import music').click();
   const [fileChooser] = await Promise.all([
     page.waitForEvent('filechooser'),
@@ -73,6 +77,10 @@ test('on iOS the empty state explains file sharing, and imports picked files', a
   await fileChooser.setFiles(
     ['Music/Rock/first.mp3', 'notes.txt'].map((path) => music.getSystemPath(path)),
   );
+  await expect(page.getByRole('dialog', { name: 'Importing…' })).toContainText(
+    /first\.mp3.*1 of 2/,
+  );
+  resumeFileCopies();
 
   await expect(page.getByRole('status')).toContainText('Imported 1 file. Skipped 1 file');
   await expectRowTitles(page, ['Atlas']);
