@@ -57,6 +57,18 @@ test('shows albums with their discs, and the artist of each track of a compilati
   await expect(page.getByRole('heading')).toHaveText(['Blue Harbor', 'Albums', 'Tracks']);
 });
 
+test("repeats an album's title in the header bar after a scroll", async ({ page }) => {
+  const collapsedTitle = page.locator('[aria-hidden="true"]:has(> h1:text-is("Coastline"))');
+  await page.setViewportSize({ width: 390, height: 480 });
+  await openTab(page, 'Albums');
+  await getRow(page, 'Coastline').click();
+  await expect(collapsedTitle).toHaveCSS('opacity', '0');
+
+  await getRow(page, 'Home Port').scrollIntoViewIfNeeded();
+
+  await expect(collapsedTitle).toHaveCSS('opacity', '1');
+});
+
 test('adds grid columns at the width of a tablet', async ({ page }) => {
   const getTileTop = async (title) => (await getRow(page, title).boundingBox()).y;
   await openTab(page, 'Albums');

@@ -1,3 +1,4 @@
+import { chooseScreenAction } from './support/browsing';
 import { expect, test } from './support/fixtures';
 import { swipeElement } from './support/pointer';
 
@@ -29,6 +30,19 @@ test('a swipe changes track on the mini-player and dismisses Now Playing', async
   await miniPlayer.click();
   await swipeElement(nowPlaying, { deltaY: 250 });
   await expect(nowPlaying).toHaveCount(0);
+});
+
+test('the first tap on the seek bar seeks, and a snackbar covers no control', async ({ page }) => {
+  const seekBar = page.getByRole('slider', { name: 'Position' });
+  await page.getByRole('button', { name: /^Now Playing:/ }).click();
+  await seekBar.click({ position: { x: 200, y: 24 } });
+  await expect(seekBar).toHaveAttribute('aria-valuetext', /^1:\d\d of /);
+
+  await chooseScreenAction(page, 'Add to queue');
+  await expect(page.getByRole('status')).toHaveText('Added 1 track to the queue');
+  const { y, height } = await page.getByRole('status').boundingBox();
+  const favoriteBox = await page.getByRole('switch', { name: 'Favorite' }).boundingBox();
+  expect(y + height).toBeLessThanOrEqual(favoriteBox.y);
 });
 
 test('Now Playing marks a favorite and leads to the artist, album and directory', async ({

@@ -61,6 +61,19 @@ test('updates grouped results from one character, and plays or opens a result', 
   await expect(searchBox).toBeFocused();
 });
 
+test('asks for the media permission instead of reporting no matches', async ({
+  page,
+  app,
+  device,
+}) => {
+  await device.setPermission('Music and audio', 'blocked');
+  await app.restart();
+  await getButton(page, 'Search').click();
+  await page.getByRole('searchbox').fill('night');
+
+  await expect(page.getByRole('heading')).toHaveText('Allow access to your music');
+});
+
 test('a slow answer does not replace that of a newer query', async ({ page, app }) => {
   // Holds back the statements for "night" on their way to the SQLite worker.
   await page.addInitScript(() => {

@@ -68,13 +68,17 @@ export async function dragFastScrollThumb(page: Page, targetY: number) {
   await page.mouse.move(x + width / 2, targetY, { steps: 10 });
 }
 
-/** Stalls every tag read until the returned function is called. */
-export async function suspendTagReads(page: Page) {
-  let resumeTagReads;
-  const resumption = new Promise((resolve) => (resumeTagReads = resolve));
-  await page.route(`**${ROUTES.fileEdges}*`, (route) => resumption.then(() => route.fallback()));
-  return resumeTagReads;
+/** Stalls every request that matches `urlPattern` until the returned function is called. */
+async function suspendRequests(page: Page, urlPattern: string) {
+  let resumeRequests;
+  const resumption = new Promise((resolve) => (resumeRequests = resolve));
+  await page.route(urlPattern, (route) => resumption.then(() => route.fallback()));
+  return resumeRequests;
 }
+
+export const suspendTagReads = (page: Page) => suspendRequests(page, `**${ROUTES.fileEdges}*`);
+
+export const suspendFileCopies = (page: Page) => suspendRequests(page, `**${ROUTES.file}*`);
 
 /** Returns `['001', '002', ...]`. */
 export function listPaddedNumbers(count: number) {
