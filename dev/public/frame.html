@@ -27,6 +27,8 @@
         height: clamp(568px, 100vh - 48px, 844px);
         border: 0;
         border-radius: 40px;
+        /* Behind the corners of an opaque iframe, Chromium leaves part of the bezel unpainted. */
+        opacity: 0.999;
         box-shadow:
           0 0 0 9px #050506,
           0 0 0 11px #4b4f57,
