@@ -55,7 +55,6 @@ export function StationDialog({
         }
         autoFocus
         enterKeyHint="next"
-        submitBehavior="submit"
         onChangeText={(text) => changeField('name', text)}
         onSubmitEditing={() => urlInputRef.current?.focus()}
       />
