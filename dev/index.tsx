@@ -1,16 +1,13 @@
 import '@expo/metro-runtime';
+// Installs the loader of split bundles.
+import 'expo';
 
-import { registerRootComponent } from 'expo';
 import { createRoot } from 'react-dom/client';
 
-import { createApp } from '@/app/createApp';
-
+import { createBrowserDatabaseFile } from './browser/databaseFile';
 import { loadHardware } from './browser/hardware';
-import { createBrowserServices } from './browser/services';
-import { createSimulatedDevice } from './browser/simulatedDevice';
 import { acquireTabLock } from './browser/tabLock';
 import { SecondTabNotice } from './panel/SecondTabNotice';
-import { SystemUi } from './panel/SystemUi';
 
 async function startApp(): Promise<void> {
   const systemRoot = createRoot(document.getElementById('system-ui') as HTMLElement);
@@ -18,10 +15,11 @@ async function startApp(): Promise<void> {
     loadHardware(),
     acquireTabLock(() => systemRoot.render(<SecondTabNotice />)),
   ]);
-  const device = createSimulatedDevice(hardware);
+  // SQLite's worker starts up while the main thread evaluates the app's modules.
+  const databaseFile = createBrowserDatabaseFile(hardware.store.getState().storageId);
+  const { mountApp } = await import('./browser/mountApp');
 
-  registerRootComponent(createApp(createBrowserServices(device)));
-  systemRoot.render(<SystemUi device={device} />);
+  mountApp(systemRoot, hardware, databaseFile);
 }
 
 void startApp();

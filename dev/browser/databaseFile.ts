@@ -1,4 +1,4 @@
-import type { DatabaseFile } from '@/services/databaseFile';
+import type { DatabaseFile, SqlConnection } from '@/services/databaseFile';
 import { openSqlConnection } from '@/services/device/sqlConnection';
 
 const STORAGE_KEY_PREFIX = 'device.database.';
@@ -19,7 +19,10 @@ async function growFilePool(fileName: string): Promise<void> {
     await poolResult.value.getFileHandle(fileName, { create: true });
 }
 
-/** One database per music directory. A browser cannot rename one, so archiving drops its name. */
+/**
+ * One database per music directory, which starts to open at once. A browser cannot rename one, so
+ * archiving drops its name.
+ */
 export function createBrowserDatabaseFile(storageId: string): DatabaseFile {
   const storageKey = STORAGE_KEY_PREFIX + storageId;
 
@@ -30,14 +33,20 @@ export function createBrowserDatabaseFile(storageId: string): DatabaseFile {
     return databaseName;
   }
 
+  async function openConnection(): Promise<SqlConnection> {
+    const databaseName = localStorage.getItem(storageKey) ?? (await allocateDatabaseName());
+    const connection = await openSqlConnection(databaseName);
+    // Each page is one slow call to the browser's file system, so the largest size is the fastest.
+    await connection.executeScript('PRAGMA page_size = 65536');
+    return connection;
+  }
+
+  const unclaimedConnections = [openConnection()];
+  // The caller that claims the connection handles its rejection.
+  void Promise.allSettled(unclaimedConnections);
+
   return {
-    async openConnection() {
-      const databaseName = localStorage.getItem(storageKey) ?? (await allocateDatabaseName());
-      const connection = await openSqlConnection(databaseName);
-      // Each page is one slow call to the browser's file system, so the largest size is the fastest.
-      await connection.executeScript('PRAGMA page_size = 65536');
-      return connection;
-    },
+    openConnection: () => unclaimedConnections.pop() ?? openConnection(),
     archiveFile: async () => localStorage.removeItem(storageKey),
   };
 }

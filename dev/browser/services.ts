@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import type { DatabaseFile } from '@/services/databaseFile';
 import { createStreamProbe } from '@/services/device/streamProbe';
 import { createTimerScheduler } from '@/services/scheduler';
 import type { Services } from '@/services/services';
@@ -7,7 +8,6 @@ import type { Services } from '@/services/services';
 import { createBrowserAppLifecycle } from './appLifecycle';
 import { createBrowserArtworkCache } from './artworkCache';
 import { createBrowserAudioPlayer } from './audioPlayer';
-import { createBrowserDatabaseFile } from './databaseFile';
 import { createBrowserDocumentPicker } from './documentPicker';
 import { createWebAudioEqEngine } from './eqEngine';
 import { createBrowserMediaIndex } from './mediaIndex';
@@ -17,8 +17,11 @@ import type { SimulatedDevice } from './simulatedDevice';
 import { createSimulatedSpeechRecognizer } from './speechRecognizer';
 import { createBrowserTagReader } from './tagReader';
 
-export function createBrowserServices(device: SimulatedDevice): Services {
-  const { platform, storageId } = device.hardware.store.getState();
+export function createBrowserServices(
+  device: SimulatedDevice,
+  databaseFile: DatabaseFile,
+): Services {
+  const { platform } = device.hardware.store.getState();
   const eqEngine = createWebAudioEqEngine();
 
   return {
@@ -26,7 +29,7 @@ export function createBrowserServices(device: SimulatedDevice): Services {
     artworkCache: createBrowserArtworkCache(),
     audioFocus: device.audioFocus,
     createAudioPlayer: () => createBrowserAudioPlayer(eqEngine),
-    databaseFile: createBrowserDatabaseFile(storageId),
+    databaseFile,
     documentPicker: createBrowserDocumentPicker(),
     eqEngine,
     keyValueStorage: AsyncStorage,
