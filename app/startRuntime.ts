@@ -5,6 +5,7 @@ import { createLibrary } from '@/core/library/createLibrary';
 import { createRecordLoaders } from '@/core/library/recordLoaders';
 import { createPlayback } from '@/core/playback/createPlayback';
 import { openDatabase, toDatabaseOpenError } from '@/database/openDatabase';
+import { prefetchTopLevelListing } from '@/hooks/useDirectoryListing';
 import { createForegroundStore } from '@/store/foregroundStore';
 import { createPlaybackStore } from '@/store/playbackStore';
 import { createQueryClient } from '@/store/queryClient';
@@ -43,7 +44,7 @@ export async function startRuntime({
   startEqualizer(services.eqEngine, state.settingsStore);
   library.startLibrary().catch((error: unknown) => errorReporter.logError('startLibrary', error));
 
-  return {
+  const runtime: Runtime = {
     ...state,
     playbackStore: createForegroundStore(state.playbackStore, services.appLifecycle),
     services,
@@ -54,4 +55,7 @@ export async function startRuntime({
     recordLoaders,
     playback,
   };
+  // Started before the first render, the first screen's reads precede that of a long saved queue.
+  void prefetchTopLevelListing(runtime);
+  return runtime;
 }

@@ -43,10 +43,13 @@ export function useListQuery<Result>(query: ListQuery<Result>): Result | undefin
   });
 }
 
-/** The query cache logs a failure, and useListQuery then repeats the read. */
-export function prefetchListQuery<Result>(runtime: Runtime, query: ListQuery<Result>): void {
+/** Never rejects. The query cache logs a failure, and useListQuery then repeats the read. */
+export async function prefetchListQuery<Result>(
+  runtime: Runtime,
+  query: ListQuery<Result>,
+): Promise<void> {
   const { queryKey, topics } = query;
-  runtime.queryClient
+  await runtime.queryClient
     .query({ queryKey, meta: { topics }, queryFn: () => readList(runtime, query) })
     .catch(noop);
 }

@@ -59,13 +59,13 @@ export function useLoadTrackIds(): (trackSource: TrackSource) => Promise<readonl
   };
 }
 
-/** The returned function starts reading the whole library in an order about to be chosen. */
-export function usePrefetchTrackOrder(): (trackSort: SortOrder<'trackSort'>) => void {
+/** The returned function reads the whole library in an order about to be chosen. */
+export function usePrefetchTrackOrder(): (trackSort: SortOrder<'trackSort'>) => Promise<void> {
   const runtime = useRuntime();
 
   return (trackSort) => {
     const sortOrders = { ...runtime.settingsStore.getState(), trackSort };
     const query = createTrackIdsQuery({ type: 'library' }, sortOrders, runtime.services.scheduler);
-    prefetchListQuery(runtime, query);
+    return prefetchListQuery(runtime, query);
   };
 }

@@ -19,7 +19,7 @@ import { useRuntime } from '@/contexts/RuntimeContext';
 export interface SortSheetProps<Key extends SortSettingKey> {
   settingKey: Key;
   /** Called when an option is touched, so that a long list can be read before the tap ends. */
-  prefetchOrder?: (sortOrder: SortOrder<Key>) => void;
+  prefetchOrder?: (sortOrder: SortOrder<Key>) => Promise<void>;
   onClose: () => void;
 }
 
@@ -39,7 +39,9 @@ export function SortSheet<Key extends SortSettingKey>({
   );
   const fields: readonly SortField<Key>[] = SORT_FIELDS[settingKey];
 
-  function setSortOrder(nextOrder: SortOrder<Key>): void {
+  /** Waits for the rows, so that the list renders once, in the new order. */
+  async function setSortOrder(nextOrder: SortOrder<Key>): Promise<void> {
+    await prefetchOrder?.(nextOrder);
     settingsStore.setState({ [settingKey]: nextOrder });
   }
 
@@ -69,7 +71,7 @@ export function SortSheet<Key extends SortSettingKey>({
               onPressIn={() => prefetchOrder?.({ ...sortOrder, direction })}
               onPress={() => {
                 onClose();
-                setSortOrder({ ...sortOrder, direction });
+                void setSortOrder({ ...sortOrder, direction });
               }}
             />
           ))}
