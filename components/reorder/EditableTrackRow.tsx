@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, startTransition, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RADIUS, SPACING } from '@/constants/tokens';
@@ -47,9 +47,14 @@ export const EditableTrackRow = memo(function EditableTrackRow({
   const moveMenuAction: SheetAction = {
     icon: 'swap-vert',
     label: t('reorder.move'),
+    // As a transition, the closing renders after the moved rows.
     onPress: () =>
       showOverlay((close) => (
-        <ActionSheet title={moveLabel} actions={moveActions} onClose={close} />
+        <ActionSheet
+          title={moveLabel}
+          actions={moveActions}
+          onClose={() => startTransition(close)}
+        />
       )),
   };
 
