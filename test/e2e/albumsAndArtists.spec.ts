@@ -70,7 +70,7 @@ test("repeats an album's title in the header bar after a scroll", async ({ page 
 });
 
 test('adds grid columns at the width of a tablet', async ({ page }) => {
-  const getTileTop = async (title) => (await getRow(page, title).boundingBox()).y;
+  const getTileTop = async (title) => (await getRow(page, title).boundingBox())?.y;
   await openTab(page, 'Albums');
   const firstRowTop = await getTileTop('Coastline');
   expect(await getTileTop('Tide')).toBeGreaterThan(firstRowTop);
