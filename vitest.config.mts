@@ -4,6 +4,8 @@ export default defineConfig({
   // The `@/` path prefix of tsconfig.json, which excludes test files and so does not apply to them.
   resolve: { alias: { '@': import.meta.dirname } },
   test: {
+    // The default leaves one core idle, which halves the speed on two.
+    maxWorkers: '100%',
     projects: [
       {
         extends: true,
