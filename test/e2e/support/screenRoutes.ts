@@ -51,6 +51,9 @@ async function returnToTab(page: Page) {
     const hasTabs = controls.some(({ role }) => role === 'tab');
     if (recoveryControl) await clickControl(page, recoveryControl);
     else if (!hasTabs) await clickControl(page, SCRIM);
+    // Each repeated click would queue one more transaction ahead of the next row's.
+    if (recoveryControl?.name.startsWith('Include'))
+      await page.evaluate(() => window.waitUntilDatabaseIdle());
     expect({ recoveryControl, hasTabs }).toEqual({ hasTabs: true });
   }).toPass({ ...STEP_OPTIONS, intervals: [0] });
 }
