@@ -1,4 +1,4 @@
-import { expect, it, vi } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
 import { DatabaseOpenError } from '@/database/openDatabase';
 import { createFakeErrorReporter } from '@/test/support/fakeErrorReporter';
@@ -25,7 +25,7 @@ function createTestLauncher(...startErrors) {
   return { ...launcher, getState: launcher.launchStore.getState, runtime, archiveFile, calls };
 }
 
-it.each([
+test.each([
   [new DatabaseOpenError('newerVersion', 'storedVersion=9'), 'newerVersion'],
   [CORRUPTION_ERROR, 'corrupt'],
   [new Error('database or disk is full'), 'unavailable'],
@@ -40,7 +40,7 @@ it.each([
   expect(calls).toEqual(['startRuntime', 'startRuntime']);
 });
 
-it('starts on an empty database only after the old file has been archived', async () => {
+test('starts on an empty database only after the old file has been archived', async () => {
   const { launchRuntime, resetDatabase, getState, archiveFile, calls } =
     createTestLauncher(CORRUPTION_ERROR);
   await launchRuntime();
@@ -53,7 +53,7 @@ it('starts on an empty database only after the old file has been archived', asyn
   expect(calls).toEqual(['startRuntime', 'archiveFile', 'startRuntime']);
 });
 
-it('reports corruption that a later read finds, and never starts a second runtime', async () => {
+test('reports corruption that a later read finds, and never starts a second runtime', async () => {
   const { launchRuntime, resetDatabase, getState, runtime, calls } = createTestLauncher();
   await launchRuntime();
 

@@ -1,4 +1,4 @@
-import { afterEach, expect, it, vi } from 'vitest';
+import { afterEach, expect, test, vi } from 'vitest';
 
 import { createI18n } from './createI18n';
 import { LANGUAGES } from './languages';
@@ -13,7 +13,7 @@ const BuiltInPluralRules = vi.hoisted(() => {
 
 afterEach(() => vi.restoreAllMocks());
 
-it('loads a language only when it becomes active', async () => {
+test('loads a language only when it becomes active', async () => {
   const languages = Object.keys(TRANSLATION_LOADERS);
   const loaders = languages.map((language) => vi.spyOn(TRANSLATION_LOADERS, language));
   const listLoadedLanguages = () =>
@@ -28,13 +28,13 @@ it('loads a language only when it becomes active', async () => {
   expect(listLoadedLanguages()).toEqual(['pt-BR', 'zh-Hans']);
 });
 
-it('falls back to English when a language fails to load', async () => {
+test('falls back to English when a language fails to load', async () => {
   vi.spyOn(TRANSLATION_LOADERS, 'de').mockRejectedValue(new Error('import failed'));
 
   expect((await createI18n('de')).t('common.back')).toBe('Back');
 });
 
-it.each(LANGUAGES)('polyfills the plural rules of %s as ICU defines them', (language) => {
+test.each(LANGUAGES)('polyfills the plural rules of %s as ICU defines them', (language) => {
   const counts = [...Array(200).keys(), 1000, 1001, 1003, 1011, 50_000, 1_000_000];
   const selectCategories = (rules) => counts.map((count) => rules.select(count));
 
@@ -44,7 +44,7 @@ it.each(LANGUAGES)('polyfills the plural rules of %s as ICU defines them', (lang
   );
 });
 
-it.each([
+test.each([
   ['en', 1240, '1,240 tracks'],
   ['fr', 0, '0 titre'],
   ['es', 1_000_000, '1.000.000 de pistas'],
@@ -66,7 +66,7 @@ it.each([
   expect(t('common.trackCount', { count })).toBe(expectedText);
 });
 
-it.each([
+test.each([
   ['en', 'Buffering 40%'],
   ['de', 'Puffern 40\u00a0%'],
   ['tr', 'Yükleniyor %40'],
@@ -76,7 +76,7 @@ it.each([
   expect(t('radio.status.buffering', { progress: 0.4 })).toBe(expectedText);
 });
 
-it.each(['AC/DC & <b>', '$t(common.back)', '{{name}}', "$& $'"])(
+test.each(['AC/DC & <b>', '$t(common.back)', '{{name}}', "$& $'"])(
   'keeps %s as text',
   async (name) => {
     const { t } = await createI18n('en');

@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { createI18n } from './createI18n';
 import { createFormatters } from './formatters';
@@ -9,7 +9,7 @@ const HOUR_MS = 60 * MINUTE_MS;
 const { t } = await createI18n('en');
 const formatters = createFormatters(t, 'en');
 
-it.each([
+test.each([
   [-20, '0:00'],
   [59_999, '0:59'],
   [83_000, '1:23'],
@@ -18,7 +18,7 @@ it.each([
   expect(formatters.formatClockTime(durationMs)).toBe(expectedText);
 });
 
-it.each([
+test.each([
   [12_000, '12 s'],
   [59_600, '1 min'],
   [47 * MINUTE_MS, '47 min'],
@@ -29,7 +29,7 @@ it.each([
   expect(formatters.formatTotalDuration(durationMs)).toBe(expectedText);
 });
 
-it.each([
+test.each([
   [0, '0 B'],
   [1024, '1 KB'],
   [8_808_038, '8.4 MB'],
@@ -38,7 +38,7 @@ it.each([
   expect(formatters.formatBytes(sizeBytes)).toBe(expectedText);
 });
 
-it.each([
+test.each([
   [-HOUR_MS, 'just now'],
   [MINUTE_MS, '1 minute ago'],
   [4.9 * MINUTE_MS, '4 minutes ago'],
@@ -48,7 +48,7 @@ it.each([
   expect(formatters.formatElapsedTime(elapsedMs)).toBe(expectedText);
 });
 
-it.each([
+test.each([
   ['de', ['1.240,5', '5. Mai 2024', '1 Std. 12 Min.', '8,4 MB', 'vor 2 Tagen']],
   ['fr', ['1 240,5', '5 mai 2024', '1 h 12 min', '8,4 Mo', 'il y a 2 jours']],
   ['ar', ['1,240.5', '5 مايو 2024', '1 س 12 د', '8.4 ميغابايت', 'قبل يومين']],

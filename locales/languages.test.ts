@@ -1,8 +1,8 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { resolveLanguage } from './languages';
 
-it.each([
+test.each([
   [['de-AT'], 'de'],
   [['pt-PT'], 'pt-BR'],
   [['zh-Hans-CN'], 'zh-Hans'],
@@ -24,6 +24,6 @@ it.each([
   expect(resolveLanguage('system', systemLanguageTags)).toBe(expectedLanguage);
 });
 
-it('prefers a chosen language to the system languages', () => {
+test('prefers a chosen language to the system languages', () => {
   expect(resolveLanguage('ar', ['de-DE'])).toBe('ar');
 });

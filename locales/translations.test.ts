@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import english from './en.json';
 import { FALLBACK_LANGUAGE, LANGUAGES } from './languages';
@@ -33,7 +33,7 @@ describe.each(LANGUAGES.filter((language) => language !== FALLBACK_LANGUAGE))(
   async (language) => {
     const texts = new Map(listEntries((await TRANSLATION_LOADERS[language]()).default));
 
-    it('has exactly the English keys, in each of its own plural categories', () => {
+    test('has exactly the English keys, in each of its own plural categories', () => {
       const { pluralCategories } = new Intl.PluralRules(language).resolvedOptions();
       const expectedKeys = [...englishTexts.keys()].flatMap((key) =>
         pluralCategories.map((category) => key.replace(PLURAL_SUFFIX_PATTERN, `_${category}`)),
@@ -42,7 +42,7 @@ describe.each(LANGUAGES.filter((language) => language !== FALLBACK_LANGUAGE))(
       expect([...texts.keys()].sort()).toEqual([...new Set(expectedKeys)].sort());
     });
 
-    it('has text with the English placeholders for each key', () => {
+    test('has text with the English placeholders for each key', () => {
       for (const [key, text] of texts) {
         const englishText = englishTexts.get(key.replace(PLURAL_SUFFIX_PATTERN, '_other'));
         const placeholders = listPlaceholders(text);
@@ -54,7 +54,7 @@ describe.each(LANGUAGES.filter((language) => language !== FALLBACK_LANGUAGE))(
       }
     });
 
-    it('quotes controls by their labels', () => {
+    test('quotes controls by their labels', () => {
       for (const [messageKey, labelKey] of Object.entries(LABEL_KEYS_BY_MESSAGE_KEY)) {
         expect(texts.get(messageKey)).toContain(texts.get(labelKey));
       }

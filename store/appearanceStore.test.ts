@@ -1,4 +1,4 @@
-import { expect, it, vi } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
 import { createFakeErrorReporter } from '@/test/support/fakeErrorReporter';
 
@@ -11,7 +11,7 @@ function createStorage(storedJson = null) {
   };
 }
 
-it('restores a changed theme and language', async () => {
+test('restores a changed theme and language', async () => {
   const storage = createStorage();
   const appearance = { themeId: 'glass', language: 'pt-BR' };
   (await loadAppearanceStore(storage, createFakeErrorReporter())).setState(appearance);
@@ -21,7 +21,7 @@ it('restores a changed theme and language', async () => {
   expect(reloadedStore.getState()).toEqual(appearance);
 });
 
-it.each([
+test.each([
   [null, { themeId: 'classic', language: 'system' }],
   ['{"themeId', { themeId: 'classic', language: 'system' }],
   ['{"themeId":"glass","language":"xx"}', { themeId: 'glass', language: 'system' }],
@@ -32,7 +32,7 @@ it.each([
   expect(store.getState()).toEqual(expectedAppearance);
 });
 
-it('starts on a failing storage, and reports a change that was not saved', async () => {
+test('starts on a failing storage, and reports a change that was not saved', async () => {
   const errorReporter = createFakeErrorReporter();
   const rejectCall = () => Promise.reject(new Error('disk I/O error'));
   const storage = { getItem: rejectCall, setItem: rejectCall };

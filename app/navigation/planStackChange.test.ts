@@ -1,11 +1,11 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { planStackChange } from './planStackChange';
 
 const createDirectoryRoute = (directoryPath) => ({ name: 'Directory', params: { directoryPath } });
 const createAlbumRoute = (albumId) => ({ name: 'Album', params: { albumId } });
 
-it.each([
+test.each([
   ['a subdirectory', ['m'], 'm/Rock', 0, true],
   ['the current directory', ['m', 'm/Rock'], 'm/Rock', 0, false],
   ['an ancestor that is in the stack', ['m', 'm/Rock', 'm/Rock/Live'], 'm', 2, false],
@@ -20,7 +20,7 @@ it.each([
   });
 });
 
-it('pushes an album unless it is the top screen', () => {
+test('pushes an album unless it is the top screen', () => {
   const routes = [{ name: 'Albums' }, createAlbumRoute(1)];
 
   expect(planStackChange(routes, createAlbumRoute(1))).toEqual({ popCount: 0, shouldPush: false });

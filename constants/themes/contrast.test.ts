@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { CLASSIC_DARK_PALETTE, CLASSIC_LIGHT_PALETTE } from './classic';
 import { GLASS_PALETTE } from './glass';
@@ -73,13 +73,13 @@ function getContrastRatio(textColor, layers) {
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }
 
-it('computes the WCAG contrast ratio', () => {
+test('computes the WCAG contrast ratio', () => {
   expect(getContrastRatio('#000000', ['#ffffff'])).toBeCloseTo(21);
   expect(getContrastRatio('#767676', ['#ffffff'])).toBeCloseTo(4.54);
 });
 
 describe.each(BACKDROPS)('%s', (_name, { colors }, backdropLayers) => {
-  it.each(TEXT_PLACEMENTS)('keeps %s on %j at 4.5:1', (textRole, surfaceRoles) => {
+  test.each(TEXT_PLACEMENTS)('keeps %s on %j at 4.5:1', (textRole, surfaceRoles) => {
     const surfaceLayers = surfaceRoles.map((role) => colors[role]);
     const layers = [colors.background, ...backdropLayers, ...surfaceLayers];
 

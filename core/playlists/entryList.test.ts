@@ -1,11 +1,11 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { applyMove, applyRemoval, resolveDrop } from './entryList';
 
 const ENTRIES = { entryIds: [1, 2, 3, 4], trackIds: [10, 20, 10, 40] };
 
 describe('applyMove', () => {
-  it('gives the entry the index of the target, in either direction', () => {
+  test('gives the entry the index of the target, in either direction', () => {
     expect(applyMove(ENTRIES, { entryId: 4, targetEntryId: 2 })).toEqual({
       entryIds: [1, 4, 2, 3],
       trackIds: [10, 40, 20, 10],
@@ -15,13 +15,13 @@ describe('applyMove', () => {
 });
 
 describe('applyRemoval', () => {
-  it('keeps other entries of the same track', () => {
+  test('keeps other entries of the same track', () => {
     expect(applyRemoval(ENTRIES, [1, 4])).toEqual({ entryIds: [2, 3], trackIds: [20, 10] });
   });
 });
 
 describe('resolveDrop', () => {
-  it.each([
+  test.each([
     ['is unchanged', [1, 2, 3, 4], { entryId: 4, targetEntryId: 2 }],
     ['has gained entries', [9, 1, 8, 2, 3, 4], { entryId: 4, targetEntryId: 2 }],
     ['has lost an earlier entry', [2, 3, 4], { entryId: 4, targetEntryId: 2 }],

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { createEntryMatcher } from './entryMatcher';
 
@@ -20,7 +20,7 @@ function matchEntry(entry, paths, unavailablePaths?) {
 }
 
 describe('createEntryMatcher', () => {
-  it.each([
+  test.each([
     '/storage/emulated/0/Music/Río Lento/01 Café.mp3',
     '/Users/sam/Music/Río Lento/01 Café.mp3',
     'D:\\Audio\\Río Lento\\01 Café.mp3',
@@ -39,21 +39,21 @@ describe('createEntryMatcher', () => {
     expect(matchEntry(entry, ['internal/Music/Other/01 Café.mp3', CAFE_PATH])).toBe(CAFE_PATH);
   });
 
-  it('matches a composed entry to a decomposed file name', () => {
+  test('matches a composed entry to a decomposed file name', () => {
     const path = CAFE_PATH.normalize('NFD');
     expect(matchEntry('01 Café.mp3', [path])).toBe(path);
   });
 
-  it('does not take the volume id of a document URI as part of a directory name', () => {
+  test('does not take the volume id of a document URI as part of a directory name', () => {
     const paths = ['internal/Music/a.mp3'];
     expect(matchEntry('content://storage/document/primary%3AMusic%2Fa.mp3', paths)).toBe(paths[0]);
   });
 
-  it('distinguishes accents', () => {
+  test('distinguishes accents', () => {
     expect(matchEntry('01 Cafe.mp3', [CAFE_PATH])).toBe('notFound');
   });
 
-  it('requires the parent directory where the entry names one', () => {
+  test('requires the parent directory where the entry names one', () => {
     const paths = ['internal/Music/Rock/Intro.mp3'];
 
     expect(matchEntry('Jazz/Intro.mp3', paths)).toBe('notFound');
@@ -62,7 +62,7 @@ describe('createEntryMatcher', () => {
     }
   });
 
-  it('takes the longest suffix, and reports one that several files share', () => {
+  test('takes the longest suffix, and reports one that several files share', () => {
     const paths = ['internal/Music/A/CD1/01.mp3', 'internal/Music/B/CD1/01.mp3'];
 
     expect(matchEntry('C:\\Rips\\B\\CD1\\01.mp3', paths)).toBe(paths[1]);
@@ -70,26 +70,26 @@ describe('createEntryMatcher', () => {
     expect(matchEntry('01.mp3', paths)).toBe('ambiguous');
   });
 
-  it('prefers a whole path to the suffix of a deeper one', () => {
+  test('prefers a whole path to the suffix of a deeper one', () => {
     const paths = ['internal/Backup/Music/a.mp3', 'internal/Music/a.mp3'];
     expect(matchEntry('music\\A.mp3', paths)).toBe(paths[1]);
   });
 
-  it('distinguishes volumes by the absolute path', () => {
+  test('distinguishes volumes by the absolute path', () => {
     const paths = ['internal/Music/a.mp3', '1A2B-3C4D/Music/a.mp3'];
 
     expect(matchEntry('/storage/1a2b-3c4d/Music/a.mp3', paths)).toBe(paths[1]);
     expect(matchEntry('Music/a.mp3', paths)).toBe('ambiguous');
   });
 
-  it('uses letter case where two files differ in nothing else', () => {
+  test('uses letter case where two files differ in nothing else', () => {
     const paths = ['internal/Music/Rock/a.mp3', 'internal/Music/Rock/A.mp3'];
 
     expect(matchEntry('Rock/A.mp3', paths)).toBe(paths[1]);
     expect(matchEntry('ROCK/A.MP3', paths)).toBe('ambiguous');
   });
 
-  it('decodes percent escapes first in a URI and last in a path', () => {
+  test('decodes percent escapes first in a URI and last in a path', () => {
     const paths = ['internal/M/a b.mp3', 'internal/M/a%20b.mp3', 'internal/M/100% #1?.mp3'];
 
     expect(matchEntry('file:///M/a%20b.mp3', paths)).toBe(paths[0]);
@@ -97,14 +97,14 @@ describe('createEntryMatcher', () => {
     expect(matchEntry('file:///M/100% #1?.mp3', paths)).toBe(paths[2]);
   });
 
-  it('matches an unavailable track by its exact path only', () => {
+  test('matches an unavailable track by its exact path only', () => {
     const paths = ['internal/Old/Rock/a.mp3', 'internal/New/Rock/a.mp3'];
 
     expect(matchEntry('/storage/emulated/0/Old/Rock/a.mp3', paths, [paths[0]])).toBe(paths[0]);
     expect(matchEntry('Rock/a.mp3', paths, [paths[0]])).toBe(paths[1]);
   });
 
-  it('returns a track id or the cause of the mismatch', () => {
+  test('returns a track id or the cause of the mismatch', () => {
     const tracks = createTracks(['internal/a.mp3', 'internal/b.mp3', CAFE_PATH]);
     const entries = ['b.mp3', 'c.mp3', 'a.mp3', '01 Caf\ufffd.mp3', 'HTTP://radio/a.mp3', 'b.mp3'];
 
@@ -118,7 +118,7 @@ describe('createEntryMatcher', () => {
     ]);
   });
 
-  it('matches each of 10,000 files that share their name and parent directory', () => {
+  test('matches each of 10,000 files that share their name and parent directory', () => {
     const albums = Array.from({ length: 10_000 }, (_, index) => `Album ${index}`);
     const tracks = createTracks(albums.map((album) => `internal/${album}/CD1/01.mp3`));
     const entries = albums.map((album) => `C:\\Rips\\${album}\\CD1\\01.mp3`);

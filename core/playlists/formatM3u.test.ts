@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { createEntryMatcher } from './entryMatcher';
 import { formatM3u } from './formatM3u';
@@ -10,7 +10,7 @@ const getAbsolutePath = (path) => path.replace(/^internal/, '/storage/emulated/0
 const getRelativePath = (path) => path.replace(/^internal\//, '');
 
 describe('formatM3u', () => {
-  it('writes extended M3U with system paths', () => {
+  test('writes extended M3U with system paths', () => {
     const tracks = [TRACK, { ...TRACK, artist: null, durationMs: null }];
 
     expect(formatM3u('Drive', tracks, getAbsolutePath).split('\n')).toEqual([
@@ -24,7 +24,7 @@ describe('formatM3u', () => {
     ]);
   });
 
-  it('adds no line for a line break in the name, a title, an artist or a path', () => {
+  test('adds no line for a line break in the name, a title, an artist or a path', () => {
     const track = { ...TRACK, path: 'internal/a\nb.mp3', title: 'A\r\nb.mp3', artist: 'C\u2028D' };
 
     expect(formatM3u('E\nF', [track], getAbsolutePath).split('\n')).toEqual([
@@ -36,12 +36,12 @@ describe('formatM3u', () => {
     ]);
   });
 
-  it('does not write a path that starts with # as a comment', () => {
+  test('does not write a path that starts with # as a comment', () => {
     const text = formatM3u('Hits', [{ ...TRACK, path: 'internal/#1.mp3' }], getRelativePath);
     expect(parseM3u(text).entries).toEqual(['./#1.mp3']);
   });
 
-  it('writes arbitrary titles and paths so that they import unchanged', () => {
+  test('writes arbitrary titles and paths so that they import unchanged', () => {
     const fragments = [...'aAé #%"?+\\\n\r\t\u2028\ufeff🎵', 'e\u0301', '%20', 'file:', 'C:'];
     const text = fc.string({ unit: fc.constantFrom(...fragments), minLength: 1, maxLength: 4 });
     const path = fc

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 
 import { MAX_PLAYLIST_FILE_BYTES } from '@/constants/limits';
 import { getDirectoryPath } from '@/test/support/testPlayback';
@@ -10,7 +10,7 @@ import { importPlaylist } from './importPlaylist';
 import { readPlaylistFile } from './readPlaylistFile';
 
 describe('importPlaylist', () => {
-  it('reads a file as Windows saves it, and reports what did not match', async () => {
+  test('reads a file as Windows saves it, and reports what did not match', async () => {
     const fixture = await createTestPlaylist('');
     const text = '\ufeffD:\\Music\\C\\C.mp3\r\nD:\\Music\\G\\G.mp3\r\n\r\n..\\a\\a.MP3\r\n';
 
@@ -20,7 +20,7 @@ describe('importPlaylist', () => {
     expect(await readPlaylists(fixture.session)).toEqual({ Drive: '', 'Mix vol. 2': 'CA' });
   });
 
-  it('does not overwrite a playlist of the same name', async () => {
+  test('does not overwrite a playlist of the same name', async () => {
     const fixture = await createTestPlaylist('AB');
 
     await importPlaylist(fixture, createDocument('C.mp3', 'drive.m3u'));
@@ -28,7 +28,7 @@ describe('importPlaylist', () => {
     expect(await readPlaylists(fixture.session)).toEqual({ Drive: 'AB', 'drive (2)': 'C' });
   });
 
-  it('imports the ASCII entries of Latin-1 text, and names the encoding for the others', async () => {
+  test('imports the ASCII entries of Latin-1 text, and names the encoding for the others', async () => {
     const fixture = await createTestPlaylist('');
 
     const report = await importPlaylist(
@@ -40,7 +40,7 @@ describe('importPlaylist', () => {
     expect(report.unmatchedEntries).toEqual([{ entry: 'Caf\ufffd.mp3', cause: 'notUtf8' }]);
   });
 
-  it.each([
+  test.each([
     ['UTF-16', Buffer.from('\ufeffA.mp3', 'utf16le'), { refusal: 'notText' }],
     ['binary data', 'ID3\u0004\0\0\nA.mp3', { refusal: 'notText' }],
     ['prose', 'Buy milk', { refusal: 'notPlaylist' }],
@@ -54,7 +54,7 @@ describe('importPlaylist', () => {
     expect(await readPlaylists(fixture.session)).toEqual({ Drive: '' });
   });
 
-  it('refuses an oversized file without reading it', async () => {
+  test('refuses an oversized file without reading it', async () => {
     const fixture = await createTestPlaylist('');
     const document = {
       fileName: 'a.m3u',
@@ -66,14 +66,14 @@ describe('importPlaylist', () => {
     expect(document.readBytes).not.toHaveBeenCalled();
   });
 
-  it('refuses a file that cannot be read', async () => {
+  test('refuses a file that cannot be read', async () => {
     const fixture = await createTestPlaylist('');
     const document = { ...createDocument(''), readBytes: () => Promise.reject(new Error('EIO')) };
 
     expect(await importPlaylist(fixture, document)).toEqual({ refusal: 'unreadable' });
   });
 
-  it('imports an export unchanged, with its name and its unavailable tracks', async () => {
+  test('imports an export unchanged, with its name and its unavailable tracks', async () => {
     const fixture = await createTestPlaylist('CABA');
     const shareDocument = vi.fn();
     fixture.storage.removePath(getDirectoryPath('A'));
@@ -92,7 +92,7 @@ describe('importPlaylist', () => {
 });
 
 describe('readPlaylistFile', () => {
-  it('refuses arbitrary input, or accounts for each of its entries', async () => {
+  test('refuses arbitrary input, or accounts for each of its entries', async () => {
     const fixture = await createTestPlaylist('');
     const syntax = ['#EXTM3U\n', '#PLAYLIST:', 'file://', 'http://', 'A.mp3\n', '%C3', '..', 'C:'];
     const chunk = fc.oneof(
@@ -118,7 +118,7 @@ describe('readPlaylistFile', () => {
     );
   });
 
-  it.each([' ', '\n', 'a/', '%41', '"', '../'])('reads 2 MB of repeated %j', async (unit) => {
+  test.each([' ', '\n', 'a/', '%41', '"', '../'])('reads 2 MB of repeated %j', async (unit) => {
     const fixture = await createTestPlaylist('');
     const text = `#EXTM3U\nx${unit.repeat(2_000_000 / unit.length)}x\nA.mp3`;
 

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { openDatabase } from '@/database/openDatabase';
 import { createFaultInjectingDatabaseFile } from '@/test/support/testDatabase';
@@ -71,7 +71,7 @@ describe.each(EDITS)('$name', ({ prepareEdit, expected }) => {
     return { databaseFile, runEdit: await prepareEdit(fixture), readAfterRestart };
   }
 
-  it('rejects and changes nothing when the disk fills up at any write', async () => {
+  test('rejects and changes nothing when the disk fills up at any write', async () => {
     const { databaseFile, runEdit, readAfterRestart } = await setUpEdit();
     const initialPlaylists = await readAfterRestart();
 
@@ -88,7 +88,7 @@ describe.each(EDITS)('$name', ({ prepareEdit, expected }) => {
     expect(await readAfterRestart()).toEqual(expected);
   });
 
-  it('is applied exactly once when any one write fails', async () => {
+  test('is applied exactly once when any one write fails', async () => {
     for (let skipCount = 0, isInjected = true; isInjected; skipCount += 1) {
       const { databaseFile, runEdit, readAfterRestart } = await setUpEdit();
       const fault = databaseFile.failWrites({ skipCount, failureCount: 1 });

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { playlistItems } from '@/database/schema/playlistItems';
 import { getDirectoryPath } from '@/test/support/testPlayback';
@@ -9,7 +9,7 @@ import { addTracks, moveItem, omitDuplicates, removeItems } from './playlistItem
 import { createPlaylist } from './playlists';
 
 describe('addTracks', () => {
-  it('appends after hidden items, duplicates included', async () => {
+  test('appends after hidden items, duplicates included', async () => {
     const fixture = await createTestPlaylist('AB');
     await fixture.library.setDirectoryExcluded(getDirectoryPath('B'), true);
 
@@ -20,13 +20,13 @@ describe('addTracks', () => {
 });
 
 describe('omitDuplicates', () => {
-  it('keeps the order of the tracks that the playlist lacks', () => {
+  test('keeps the order of the tracks that the playlist lacks', () => {
     expect(omitDuplicates([4, 1, 3, 2], [1, 2])).toEqual([4, 3]);
   });
 });
 
 describe('moveItem', () => {
-  it.each([
+  test.each([
     [3, 0, 'DABC'],
     [0, 3, 'BCDA'],
     [1, 2, 'ACBD'],
@@ -41,7 +41,7 @@ describe('moveItem', () => {
     expect(await readPlaylists(fixture.session)).toEqual({ Drive: expected, Focus: 'ABCD' });
   });
 
-  it('keeps hidden items in their relative order', async () => {
+  test('keeps hidden items in their relative order', async () => {
     const fixture = await createTestPlaylist('ABCDE');
     const { playlist, itemIds, storage } = fixture;
     for (const title of 'BD') storage.removePath(getDirectoryPath(title));
@@ -55,7 +55,7 @@ describe('moveItem', () => {
     expect(await fixture.readTitles()).toBe('EABCD');
   });
 
-  it('does nothing when either item has been removed', async () => {
+  test('does nothing when either item has been removed', async () => {
     const fixture = await createTestPlaylist('ABC');
     const { playlist, itemIds } = fixture;
     await removeItems(fixture, playlist.id, [itemIds[2]]);
@@ -68,7 +68,7 @@ describe('moveItem', () => {
 });
 
 describe('removeItems', () => {
-  it('removes one occurrence of a track, and Undo restores each position once', async () => {
+  test('removes one occurrence of a track, and Undo restores each position once', async () => {
     const fixture = await createTestPlaylist('ABACD');
     const { playlist, itemIds } = fixture;
 
@@ -79,7 +79,7 @@ describe('removeItems', () => {
     expect(await fixture.readTitles()).toBe('ABACD');
   });
 
-  it('is undone without reverting later edits', async () => {
+  test('is undone without reverting later edits', async () => {
     const fixture = await createTestPlaylist('ABCD');
     const { playlist, itemIds } = fixture;
     const undo = await removeItems(fixture, playlist.id, [itemIds[3]]);
@@ -91,7 +91,7 @@ describe('removeItems', () => {
     expect(await fixture.readTitles()).toBe('CBD');
   });
 
-  it('is undone after the removed track has been relinked', async () => {
+  test('is undone after the removed track has been relinked', async () => {
     const fixture = await createTestPlaylist('ABC');
     const { playlist, itemIds } = fixture;
     const undo = await removeItems(fixture, playlist.id, [itemIds[1]]);
@@ -105,7 +105,7 @@ describe('removeItems', () => {
     ]);
   });
 
-  it('purges items that were removed before the retention period', async () => {
+  test('purges items that were removed before the retention period', async () => {
     const fixture = await createTestPlaylist('ABC');
     const { playlist, itemIds } = fixture;
     await removeItems(fixture, playlist.id, [itemIds[0]]);

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { getPlaylist, listPlaylists } from '@/database/playlists/playlists';
 import { playlistItems } from '@/database/schema/playlistItems';
@@ -10,7 +10,7 @@ import { createPlaylist, deletePlaylist, renamePlaylist } from './playlists';
 import { sortPlaylists } from './sortPlaylists';
 
 describe('createPlaylist', () => {
-  it('gives concurrent playlists of one name distinct names', async () => {
+  test('gives concurrent playlists of one name distinct names', async () => {
     const fixture = await createTestPlaylist('AB');
 
     await Promise.all([createPlaylist(fixture, ' drive '), createPlaylist(fixture, 'DRIVE')]);
@@ -24,7 +24,7 @@ describe('createPlaylist', () => {
 });
 
 describe('sortPlaylists', () => {
-  it('ignores letter case and accents, and orders numbers by value', async () => {
+  test('ignores letter case and accents, and orders numbers by value', async () => {
     const fixture = await createTestPlaylist('');
     for (const name of ['Mix 10', 'mix 2', 'Ánimo']) await createPlaylist(fixture, name);
 
@@ -35,7 +35,7 @@ describe('sortPlaylists', () => {
 });
 
 describe('renamePlaylist', () => {
-  it('trims the name, accepts a change of letter case, and updates the timestamp', async () => {
+  test('trims the name, accepts a change of letter case, and updates the timestamp', async () => {
     const fixture = await createTestPlaylist('AB');
     await fixture.scheduler.advanceTime(1000);
 
@@ -48,7 +48,7 @@ describe('renamePlaylist', () => {
     });
   });
 
-  it.each([
+  test.each([
     ['empty', '  '],
     ['tooLong', 'x'.repeat(61)],
     ['duplicate', 'ЗИМА'],
@@ -62,7 +62,7 @@ describe('renamePlaylist', () => {
 });
 
 describe('deletePlaylist', () => {
-  it('is undone with every item, also after the files moved', async () => {
+  test('is undone with every item, also after the files moved', async () => {
     const fixture = await createTestPlaylist('BAB');
     const undo = await deletePlaylist(fixture, fixture.playlist);
     expect(await readPlaylists(fixture.session)).toEqual({});
@@ -74,7 +74,7 @@ describe('deletePlaylist', () => {
     expect(await fixture.readTitles()).toBe('BAB');
   });
 
-  it('is undone under a numbered name when its own has been taken', async () => {
+  test('is undone under a numbered name when its own has been taken', async () => {
     const fixture = await createTestPlaylist('AB');
     const undo = await deletePlaylist(fixture, fixture.playlist);
     await createPlaylist(fixture, 'Drive', fixture.toTrackIds('C'));
@@ -84,7 +84,7 @@ describe('deletePlaylist', () => {
     expect(await readPlaylists(fixture.session)).toEqual({ Drive: 'C', 'Drive (2)': 'AB' });
   });
 
-  it('makes a later edit reject', async () => {
+  test('makes a later edit reject', async () => {
     const fixture = await createTestPlaylist('AB');
     await deletePlaylist(fixture, fixture.playlist);
 
@@ -93,7 +93,7 @@ describe('deletePlaylist', () => {
     );
   });
 
-  it('purges playlists that were deleted before the retention period, with their items', async () => {
+  test('purges playlists that were deleted before the retention period, with their items', async () => {
     const fixture = await createTestPlaylist('AB');
     await deletePlaylist(fixture, fixture.playlist);
     await fixture.scheduler.advanceTime(UNDO_RETENTION_MS + 1);

@@ -1,17 +1,17 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { createUniqueName } from './uniqueName';
 
 describe('createUniqueName', () => {
-  it('trims an unused name', () => {
+  test('trims an unused name', () => {
     expect(createUniqueName('  Drive ', ['Focus'])).toBe('Drive');
   });
 
-  it('numbers a name that is in use in any letter case', () => {
+  test('numbers a name that is in use in any letter case', () => {
     expect(createUniqueName('Drive', ['DRIVE', 'drive (2)'])).toBe('Drive (3)');
   });
 
-  it('truncates to 60 characters, the number included, without splitting one', () => {
+  test('truncates to 60 characters, the number included, without splitting one', () => {
     const longName = '🎵'.repeat(70);
 
     expect(createUniqueName(longName, [])).toBe('🎵'.repeat(60));

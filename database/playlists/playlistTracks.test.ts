@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { createPlaylist } from '@/core/playlists/playlists';
 import { createTestLibrary } from '@/test/support/fakeLibrary';
@@ -8,7 +8,7 @@ import { createTestPlaylist } from '@/test/support/testPlaylists';
 import { getPlaylistCounts, listArtworkTrackIds } from './playlistTracks';
 
 describe('getPlaylistCounts', () => {
-  it('counts each item of a missing or excluded track as unavailable', async () => {
+  test('counts each item of a missing or excluded track as unavailable', async () => {
     const { session, library, storage, playlist } = await createTestPlaylist('ABCDA');
     storage.removePath(getDirectoryPath('A'));
     await library.scanLibrary();
@@ -22,7 +22,7 @@ describe('getPlaylistCounts', () => {
 });
 
 describe('listArtworkTrackIds', () => {
-  it('returns the first track of each album in playlist order, then tracks without artwork', async () => {
+  test('returns the first track of each album in playlist order, then tracks without artwork', async () => {
     const files = ['Z', 'Z', null, 'Y', 'Z', null, 'X'].map((album, index) => ({
       path: `internal/Music/${index}.mp3`,
       tags: { album, artist: 'Blue Harbor' },

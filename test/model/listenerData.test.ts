@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { afterEach, expect, it, vi } from 'vitest';
+import { afterEach, expect, test, vi } from 'vitest';
 
 import { EDIT_COMMANDS } from './editCommands';
 import { createModelFixture, isVisible, joinTitles } from './modelFixture';
@@ -60,7 +60,7 @@ async function runStep(fixture, { name, trackIndex, randomValue, ...indexes }) {
 
 afterEach(() => vi.restoreAllMocks());
 
-it('keeps the playlist, favorites, history, queue and current track under random changes', async () => {
+test('keeps the playlist, favorites, history, queue and current track under random changes', async () => {
   await fc.assert(
     fc.asyncProperty(
       fc.array(stepArbitrary, { maxLength: 50, size: 'max' }),
