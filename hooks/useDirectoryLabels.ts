@@ -9,7 +9,7 @@ interface DirectoryLabels {
   getDirectoryLocation: (directoryPath: string) => string;
 }
 
-/** Names directories as the listener knows them, with a translated name in place of a volume id. */
+/** Names directories as the listener knows them, with a translated name instead of a volume id. */
 export function useDirectoryLabels(): DirectoryLabels {
   const { t } = useTranslation();
 

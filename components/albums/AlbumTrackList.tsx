@@ -17,7 +17,7 @@ interface AlbumTrackListProps {
   trackList: TrackListController;
 }
 
-/** A row without artwork needs less room. */
+/** A row without artwork needs less space. */
 const ROW_HEIGHT_REDUCTION = 12;
 
 export function AlbumTrackList({ album, discs, trackList }: AlbumTrackListProps): ReactElement {

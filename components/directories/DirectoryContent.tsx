@@ -17,7 +17,7 @@ import { useSubdirectorySection } from './useSubdirectorySection';
 interface DirectoryContentProps {
   listing: DirectoryListing;
   trackList: TrackListController;
-  /** For the top level, whose header has no room for it. */
+  /** For the top level, whose header has no space for it. */
   menuButton?: ReactNode;
 }
 

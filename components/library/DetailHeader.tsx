@@ -18,7 +18,7 @@ interface DetailHeaderProps {
 
 export const DETAIL_ARTWORK_SIZE = 136;
 
-/** At a font scale of 1. With less room beside the artwork, the text moves below it. */
+/** At a font scale of 1. With less space beside the artwork, the text moves below it. */
 const MIN_TEXT_WIDTH = 130;
 
 export function DetailHeader({

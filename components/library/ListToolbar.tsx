@@ -5,7 +5,7 @@ import { SPACING } from '@/constants/tokens';
 
 interface ListToolbarProps {
   leading: ReactNode;
-  /** At the end of the bar, or on a second line when long labels leave no room. */
+  /** At the end of the bar, or on a second line when long labels leave no space. */
   children: ReactNode;
 }
 

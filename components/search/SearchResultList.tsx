@@ -23,7 +23,7 @@ export function SearchResultList({ results, trackList }: SearchResultListProps):
   const { t } = useTranslation();
   const { query, artistIds, trackIds } = results;
   const [expandedQuery, setExpandedQuery] = useState<string | null>(null);
-  // One more artist takes no more room than the row that would reveal it.
+  // One more artist takes no more space than the row that would reveal it.
   const isCollapsed = expandedQuery !== query && artistIds.length > PREVIEW_ARTIST_COUNT + 1;
   const shownArtistIds = isCollapsed ? artistIds.slice(0, PREVIEW_ARTIST_COUNT) : artistIds;
 

@@ -8,7 +8,7 @@ import { Surface } from './Surface';
 
 interface IconTileProps {
   icon: IconName;
-  /** `square` takes the place of a row's artwork; `circle` leads a row in a RowGroup. */
+  /** `square` replaces a row's artwork; `circle` leads a row in a RowGroup. */
   shape?: 'square' | 'circle';
   isHighlighted?: boolean;
 }

@@ -7,11 +7,11 @@ const MAX_YEAR = 9999;
 const ARTIST_TAG_ID_PATTERN = /^(TP1|TPE1|ARTIST|©ART|IART|AUTHOR)$/i;
 const ALBUM_ARTIST_TAG_ID_PATTERN = /^(TP2|TPE2|ALBUM ?ARTIST|aART|WM\/AlbumArtist)$/i;
 
-function cleanText(value: unknown): string | null {
+function parseTagText(value: unknown): string | null {
   return (typeof value === 'string' && value.trim()) || null;
 }
 
-function cleanInteger(value: unknown, max = Number.MAX_SAFE_INTEGER): number | null {
+function parseTagInteger(value: unknown, max = Number.MAX_SAFE_INTEGER): number | null {
   const isValid = typeof value === 'number' && Number.isInteger(value) && value > 0 && value <= max;
   return isValid ? value : null;
 }
@@ -32,8 +32,8 @@ function listFieldValues(
   return null;
 }
 
-function cleanNames(values: readonly unknown[] = []): string[] {
-  return [...new Set(values.map(cleanText))].filter((name) => name !== null);
+function parseTagNames(values: readonly unknown[] = []): string[] {
+  return [...new Set(values.map(parseTagText))].filter((name) => name !== null);
 }
 
 export function extractTags(metadata: IAudioMetadata): AudioTags {
@@ -41,20 +41,20 @@ export function extractTags(metadata: IAudioMetadata): AudioTags {
   const artists = listFieldValues(metadata, ARTIST_TAG_ID_PATTERN, common.artist);
   const albumArtists = listFieldValues(metadata, ALBUM_ARTIST_TAG_ID_PATTERN, common.albumartist);
   return {
-    title: cleanText(common.title),
-    artists: cleanNames(artists ?? common.artists),
-    album: cleanText(common.album),
-    albumArtist: cleanNames(albumArtists ?? [common.albumartist]).join('; ') || null,
-    trackNumber: cleanInteger(common.track.no),
-    discNumber: cleanInteger(common.disk.no),
-    year: cleanInteger(common.year, MAX_YEAR),
+    title: parseTagText(common.title),
+    artists: parseTagNames(artists ?? common.artists),
+    album: parseTagText(common.album),
+    albumArtist: parseTagNames(albumArtists ?? [common.albumartist]).join('; ') || null,
+    trackNumber: parseTagInteger(common.track.no),
+    discNumber: parseTagInteger(common.disk.no),
+    year: parseTagInteger(common.year, MAX_YEAR),
     isCompilation: common.compilation === true,
     hasArtwork: extractArtwork(metadata) !== null,
   };
 }
 
 export function extractDurationMs({ format }: IAudioMetadata): number | null {
-  return cleanInteger(Math.round((format.duration ?? 0) * 1000));
+  return parseTagInteger(Math.round((format.duration ?? 0) * 1000));
 }
 
 /** Returns the front cover, else the first picture. */

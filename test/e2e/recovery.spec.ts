@@ -6,7 +6,7 @@ const PAGE_SIZE_OFFSET = 16;
 const USER_VERSION_OFFSET = 60;
 
 /** Leaves the schema and the settings readable, so that the database still opens. */
-function damageLibraryPages(bytes: Buffer) {
+function corruptLibraryPages(bytes: Buffer) {
   const pageSizeField = bytes.readUInt16BE(PAGE_SIZE_OFFSET);
   const pageSize = pageSizeField === 1 ? 65_536 : pageSizeField;
   for (let offset = pageSize; offset < bytes.length; offset += pageSize) {
@@ -17,7 +17,7 @@ function damageLibraryPages(bytes: Buffer) {
 
 const DATABASE_FAULTS = [
   ['a damaged header', 'is damaged', (bytes) => bytes.fill(0xff, 0, 100)],
-  ['damage that a later read finds', 'is damaged', damageLibraryPages],
+  ['damage that a later read finds', 'is damaged', corruptLibraryPages],
   ['a newer version', 'newer version', (bytes) => bytes.writeUInt32BE(999, USER_VERSION_OFFSET)],
 ] as const;
 
