@@ -37,14 +37,15 @@ export function OverlayHost({ children }: PropsWithChildren): ReactElement {
     () => ({
       showOverlay: (renderOverlay) => {
         const id = nextId.current++;
-        const remove = (): void => setOverlays((all) => all.filter((other) => other.id !== id));
-        const close = (): void => {
+        const removeOverlay = (): void =>
+          setOverlays((all) => all.filter((other) => other.id !== id));
+        const closeOverlay = (): void => {
           setOverlays((all) =>
             all.map((other) => (other.id === id ? { ...other, isClosing: true } : other)),
           );
-          setTimeout(remove, DURATIONS_MS.exit);
+          setTimeout(removeOverlay, DURATIONS_MS.exit);
         };
-        const overlay = { id, content: renderOverlay(close), isClosing: false };
+        const overlay = { id, content: renderOverlay(closeOverlay), isClosing: false };
         Keyboard.dismiss();
         setOverlays((all) => [...all, overlay]);
       },
