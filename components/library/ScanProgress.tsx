@@ -1,6 +1,5 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { useScanState } from '@/hooks/useStores';
@@ -33,9 +32,5 @@ function ListingBanner(): ReactElement | null {
     return () => clearTimeout(timeoutId);
   }, []);
 
-  return (
-    <View style={{ display: isVisible ? 'flex' : 'none' }}>
-      <Banner icon="sync" message={t('library.listingFiles')} />
-    </View>
-  );
+  return <Banner icon="sync" message={t('library.listingFiles')} isHidden={!isVisible} />;
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,13 +19,22 @@ interface BannerProps {
   /** From 0 to 1. */
   progress?: number;
   action?: ButtonProps;
+  isHidden?: boolean;
 }
 
-export function Banner({ message, icon, detail, progress, action }: BannerProps): ReactElement {
-  useAnnouncement(message);
+export function Banner({
+  message,
+  icon,
+  detail,
+  progress,
+  action,
+  isHidden = false,
+}: BannerProps): ReactElement {
+  // Covered screens and hidden tabs stay mounted, and may hold the same banner.
+  useAnnouncement(useIsFocused() && !isHidden ? message : null);
 
   return (
-    <Surface radius={RADIUS.tile} style={styles.banner}>
+    <Surface radius={RADIUS.tile} style={[styles.banner, isHidden && styles.hidden]}>
       <View style={[styles.content, action && styles.withAction]}>
         {icon && <Icon name={icon} size={SIZES.smallIcon} color="primary" />}
         <View aria-live="polite" style={styles.message}>
@@ -44,6 +54,7 @@ export function Banner({ message, icon, detail, progress, action }: BannerProps)
 
 const styles = StyleSheet.create({
   banner: { marginHorizontal: SPACING.md, marginBottom: SPACING.sm, overflow: 'hidden' },
+  hidden: { display: 'none' },
   content: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,9 +1,10 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
 
-/** Complements a live region, which iOS does not have. */
+/** Complements a polite live region, which iOS does not have. */
 export function useAnnouncement(text: string | null | undefined): void {
   useEffect(() => {
-    if (text && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(text);
+    if (!text || Platform.OS !== 'ios') return;
+    AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
   }, [text]);
 }
