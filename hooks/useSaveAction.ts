@@ -1,6 +1,7 @@
 import { useCallback } from 'react';
 
 import { useRuntime } from '@/contexts/RuntimeContext';
+import { reportSaveFailure } from '@/core/errors/errorReporter';
 
 /** Resolves to whether `write` succeeded. `operation` names it in the error log. */
 export type SaveAction = (operation: string, write: () => Promise<unknown>) => Promise<boolean>;
@@ -14,8 +15,7 @@ export function useSaveAction(): SaveAction {
         await write();
         return true;
       } catch (error) {
-        errorReporter.logError(operation, error);
-        errorReporter.showNotice('saveFailed');
+        reportSaveFailure(errorReporter, operation, error);
         return false;
       }
     },

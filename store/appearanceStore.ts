@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { THEME_IDS } from '@/constants/themes/palette';
-import type { ErrorReporter } from '@/core/errors/errorReporter';
+import { reportSaveFailure, type ErrorReporter } from '@/core/errors/errorReporter';
 import { parseStoredJson } from '@/core/settings/storedJson';
 import { LANGUAGE_SETTINGS } from '@/locales/languages';
 import type { KeyValueStorage } from '@/services/keyValueStorage';
@@ -31,8 +31,7 @@ export async function loadAppearanceStore(
 
   store.subscribe((appearance) => {
     keyValueStorage.setItem(STORAGE_KEY, JSON.stringify(appearance)).catch((error: unknown) => {
-      errorReporter.logError('saveAppearance', error);
-      errorReporter.showNotice('saveFailed');
+      reportSaveFailure(errorReporter, 'saveAppearance', error);
     });
   });
   return store;

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createCoalescedTask } from '@/core/coalescedTask';
-import type { ErrorReporter } from '@/core/errors/errorReporter';
+import { reportSaveFailure, type ErrorReporter } from '@/core/errors/errorReporter';
 import { parseSettings, type Settings } from '@/core/settings/settings';
 import type { Database } from '@/database/database';
 import { getSettingsJson, saveSettingsJson } from '@/database/settings';
@@ -19,8 +19,7 @@ export async function loadSettingsStore(
       const json = JSON.stringify(store.getState());
       await database.runTransaction([], (session) => saveSettingsJson(session, json));
     } catch (error) {
-      errorReporter.logError('saveSettingsJson', error);
-      errorReporter.showNotice('saveFailed');
+      reportSaveFailure(errorReporter, 'saveSettingsJson', error);
     }
   });
 

@@ -12,3 +12,13 @@ export interface ErrorReporter {
   logError(operation: string, error: unknown): void;
   showNotice(notice: Notice): void;
 }
+
+/** Logs a failed write, and tells the listener that their change was not saved. */
+export function reportSaveFailure(
+  errorReporter: ErrorReporter,
+  operation: string,
+  error: unknown,
+): void {
+  errorReporter.logError(operation, error);
+  errorReporter.showNotice('saveFailed');
+}

@@ -1,4 +1,5 @@
 import { createCoalescedTask } from '@/core/coalescedTask';
+import { reportSaveFailure } from '@/core/errors/errorReporter';
 import type { Session } from '@/database/database';
 import { saveCursor } from '@/database/playback/savedCursor';
 import { saveQueue } from '@/database/playback/savedQueue';
@@ -85,8 +86,7 @@ export function startPlaybackSaver(
       const { queue } = getSnapshot();
       if (queue === reportedQueue) return;
       reportedQueue = queue;
-      errorReporter.logError('savePlaybackState', error);
-      errorReporter.showNotice('saveFailed');
+      reportSaveFailure(errorReporter, 'savePlaybackState', error);
     }
   });
 
