@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
 import { useRuntime } from '@/contexts/RuntimeContext';
-import { useSnackbar } from '@/contexts/SnackbarContext';
 
 import { useDirectoryLabels } from './useDirectoryLabels';
 import { useSaveAction } from './useSaveAction';
+import { useUndoSnackbar } from './useUndoSnackbar';
 
 /** Returns a function that excludes or includes a directory, and confirms it with Undo. */
 export function useDirectoryExclusion(): (directoryPath: string, isExcluded: boolean) => void {
   const { t } = useTranslation();
   const { library } = useRuntime();
-  const { showSnackbar } = useSnackbar();
+  const offerUndo = useUndoSnackbar();
   const { getDirectoryName } = useDirectoryLabels();
   const save = useSaveAction();
 
@@ -20,9 +20,9 @@ export function useDirectoryExclusion(): (directoryPath: string, isExcluded: boo
   return async (directoryPath, isExcluded) => {
     if (!(await saveExclusion(directoryPath, isExcluded))) return;
     const name = getDirectoryName(directoryPath);
-    showSnackbar(t(`excludedDirectories.${isExcluded ? 'excluded' : 'included'}`, { name }), {
-      label: t('common.undo'),
-      onPress: () => void saveExclusion(directoryPath, !isExcluded),
-    });
+    offerUndo(
+      t(`excludedDirectories.${isExcluded ? 'excluded' : 'included'}`, { name }),
+      () => void saveExclusion(directoryPath, !isExcluded),
+    );
   };
 }

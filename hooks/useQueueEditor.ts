@@ -2,13 +2,12 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useRuntime } from '@/contexts/RuntimeContext';
-import { useSnackbar } from '@/contexts/SnackbarContext';
-import type { UndoEdit } from '@/core/playback/playback';
 import type { QueueEntryId } from '@/core/playback/playbackState';
 import type { TrackId } from '@/database/track';
 
 import type { EntryEditor } from './entryEditor';
 import { usePlaybackState } from './useStores';
+import { useUndoSnackbar } from './useUndoSnackbar';
 
 interface QueueEditor extends EntryEditor {
   playIndex: (index: number) => void;
@@ -18,16 +17,13 @@ interface QueueEditor extends EntryEditor {
 export function useQueueEditor(): QueueEditor {
   const { t } = useTranslation();
   const { playback } = useRuntime();
-  const { showSnackbar } = useSnackbar();
+  const offerUndo = useUndoSnackbar();
   const entryIds = usePlaybackState((state) => state.visibleEntryIds);
   const trackIdsByEntry = usePlaybackState((state) => state.trackIdsByEntry);
   const entries = useMemo(
     () => ({ entryIds, trackIds: entryIds.map((entryId) => trackIdsByEntry[entryId] as TrackId) }),
     [entryIds, trackIdsByEntry],
   );
-
-  const offerUndo = (message: string, undoEdit: UndoEdit): void =>
-    showSnackbar(message, { label: t('common.undo'), onPress: undoEdit });
 
   return {
     entries,

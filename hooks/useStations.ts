@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
 import { useRuntime } from '@/contexts/RuntimeContext';
-import { useSnackbar } from '@/contexts/SnackbarContext';
 import { saveStation, type StationErrors, type StationInput } from '@/core/radio/stations';
 import { deleteStation, listStations, upsertStation } from '@/database/radioStations';
 import type { RadioStation } from '@/database/schema/radioStations';
 
 import { useDatabaseQuery } from './useDatabaseQuery';
 import { useSaveAction } from './useSaveAction';
+import { useUndoSnackbar } from './useUndoSnackbar';
 
 interface StationActions {
   /** Resolves to the errors of invalid input. Rejects when the write fails. */
@@ -22,7 +22,7 @@ export function useStations(): RadioStation[] | undefined {
 export function useStationActions(): StationActions {
   const { t } = useTranslation();
   const { database, services } = useRuntime();
-  const { showSnackbar } = useSnackbar();
+  const offerUndo = useUndoSnackbar();
   const save = useSaveAction();
 
   const restoreStation = (station: RadioStation): void =>
@@ -40,10 +40,7 @@ export function useStationActions(): StationActions {
         await database.runTransaction(['stations'], (session) =>
           deleteStation(session, station.id),
         );
-        showSnackbar(t('common.deleted', { name: station.name }), {
-          label: t('common.undo'),
-          onPress: () => restoreStation(station),
-        });
+        offerUndo(t('common.deleted', { name: station.name }), () => restoreStation(station));
       }),
   };
 }

@@ -6,6 +6,7 @@ import { setTracksFavorite } from '@/database/library/trackActivity';
 import type { Track, TrackId } from '@/database/track';
 
 import { useSaveAction } from './useSaveAction';
+import { useUndoSnackbar } from './useUndoSnackbar';
 
 interface TrackActions {
   /** For a control that shows the result itself. */
@@ -18,6 +19,7 @@ export function useTrackActions(): TrackActions {
   const { t } = useTranslation();
   const { database } = useRuntime();
   const { showSnackbar } = useSnackbar();
+  const offerUndo = useUndoSnackbar();
   const save = useSaveAction();
 
   const saveFavorites = (trackIds: readonly TrackId[], isFavorite: boolean): Promise<boolean> =>
@@ -31,9 +33,8 @@ export function useTrackActions(): TrackActions {
     toggleFavorite: (track) => void saveFavorites([track.id], !track.isFavorite),
     setFavorites: async (trackIds, isFavorite) => {
       if (!(await saveFavorites(trackIds, isFavorite))) return;
-      const undoAction = { label: t('common.undo'), onPress: () => saveFavorites(trackIds, true) };
       if (isFavorite) showSnackbar(t('actions.addedToFavorites'));
-      else showSnackbar(t('actions.removedFromFavorites'), undoAction);
+      else offerUndo(t('actions.removedFromFavorites'), () => void saveFavorites(trackIds, true));
     },
   };
 }

@@ -6,6 +6,7 @@ import type { TrackSource } from '@/core/library/trackSource';
 import type { PlayRequest } from '@/core/playback/playback';
 
 import { useLoadTrackIds } from './useTrackIds';
+import { useUndoSnackbar } from './useUndoSnackbar';
 
 type SourceAction = (trackSource: TrackSource) => Promise<void>;
 
@@ -22,11 +23,12 @@ export function useTrackSourceActions(): TrackSourceActions {
   const { t } = useTranslation();
   const { playback, errorReporter } = useRuntime();
   const { showSnackbar } = useSnackbar();
+  const offerUndo = useUndoSnackbar();
   const loadTrackIds = useLoadTrackIds();
 
   async function playTracks(request: PlayRequest): Promise<void> {
     const undo = await playback.playTracks(request);
-    if (undo) showSnackbar(t('actions.queueReplaced'), { label: t('common.undo'), onPress: undo });
+    if (undo) offerUndo(t('actions.queueReplaced'), undo);
   }
 
   function createAction(apply: (request: PlayRequest) => Promise<void> | void): SourceAction {

@@ -1,9 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
-import { useSnackbar } from '@/contexts/SnackbarContext';
 import type { UndoPlaylistEdit } from '@/core/playlists/playlistEdit';
 
 import { useSaveAction } from './useSaveAction';
+import { useUndoSnackbar } from './useUndoSnackbar';
 
 type SaveUndoableEdit = (
   operation: string,
@@ -13,16 +11,12 @@ type SaveUndoableEdit = (
 
 /** Like useSaveAction, and confirms a saved edit with `message` and an Undo button. */
 export function useUndoableEdit(): SaveUndoableEdit {
-  const { t } = useTranslation();
-  const { showSnackbar } = useSnackbar();
+  const offerUndo = useUndoSnackbar();
   const save = useSaveAction();
 
   return (operation, edit, message) =>
     save(operation, async () => {
       const undoEdit = await edit();
-      showSnackbar(message, {
-        label: t('common.undo'),
-        onPress: () => void save(`${operation}.undo`, undoEdit),
-      });
+      offerUndo(message, () => void save(`${operation}.undo`, undoEdit));
     });
 }
