@@ -2,6 +2,7 @@ import type { DatabaseFile, SqlConnection } from '@/services/databaseFile';
 
 import { createDatabase, runAtomically, type Database } from './database';
 import migrationScripts from './migrations/scripts.json';
+import { getRootMessage } from './rootMessage';
 
 /** `unavailable`: the file may be intact, as with a full disk or a lock held by another process. */
 export type DatabaseOpenFailure = 'corrupt' | 'newerVersion' | 'unavailable';
@@ -26,12 +27,7 @@ const CONNECTION_PRAGMAS = `
   PRAGMA foreign_keys = ON;`;
 
 export function isCorruptionError(error: unknown): boolean {
-  return (
-    error instanceof Error &&
-    (error.cause instanceof Error
-      ? isCorruptionError(error.cause)
-      : CORRUPTION_PATTERN.test(error.message))
-  );
+  return error instanceof Error && CORRUPTION_PATTERN.test(getRootMessage(error));
 }
 
 export function toDatabaseOpenError(error: unknown): DatabaseOpenError {

@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 
 import { parseStoredJson } from '@/core/settings/storedJson';
+import { getRootMessage } from '@/database/rootMessage';
 import type { Services } from '@/services/services';
 
 const STORAGE_KEY = 'errorLog';
@@ -16,12 +17,6 @@ export interface ErrorLog {
   /** Newest first. */
   listEntries(): Promise<ErrorLogEntry[]>;
   clearEntries(): Promise<void>;
-}
-
-/** drizzle wraps SQLite's error in one whose message is the statement with all its parameters. */
-function getRootMessage(error: unknown): string {
-  if (!(error instanceof Error)) return String(error);
-  return error.cause instanceof Error ? getRootMessage(error.cause) : error.message;
 }
 
 /** The log is stored outside the database, so that it can record the database's own failures. */
@@ -55,7 +50,8 @@ export function createErrorLog({
     listEntries,
     clearEntries: () => updateEntries(() => []),
     logError(operation, error) {
-      const message = getRootMessage(error).slice(0, MAX_MESSAGE_LENGTH);
+      const fullMessage = error instanceof Error ? getRootMessage(error) : String(error);
+      const message = fullMessage.slice(0, MAX_MESSAGE_LENGTH);
       const entry = { timeMs: scheduler.getTimeMs(), operation, message };
       void updateEntries((entries) => [entry, ...entries].slice(0, MAX_ENTRY_COUNT));
     },
