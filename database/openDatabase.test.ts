@@ -1,10 +1,10 @@
-import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { createNodeDatabaseFile } from '@/dev/node/databaseFile';
+import { createTemporaryDirectory } from '@/test/support/temporaryDirectory';
 import { createFaultInjectingDatabaseFile } from '@/test/support/testDatabase';
 
 import migrationScripts from './migrations/scripts.json';
@@ -58,9 +58,7 @@ test('refuses a database of a newer version without writing to it', async () => 
 });
 
 test('reports a corrupt file and leaves it unchanged', async () => {
-  const directoryPath = await mkdtemp(path.join(tmpdir(), 'trackfold-'));
-  onTestFinished(() => rm(directoryPath, { recursive: true }));
-  const filePath = path.join(directoryPath, 'library.db');
+  const filePath = path.join(createTemporaryDirectory(), 'library.db');
   const bytes = Buffer.alloc(8192, 'x');
   await writeFile(filePath, bytes);
 

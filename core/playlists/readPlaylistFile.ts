@@ -1,4 +1,5 @@
 import { MAX_PLAYLIST_FILE_BYTES } from '@/constants/limits';
+import { splitFileName } from '@/core/library/paths';
 import { createTimeSlicer } from '@/core/library/scan/timeSlicer';
 import type { Session } from '@/database/database';
 import { listTrackPaths } from '@/database/playlists/playlistTracks';
@@ -23,8 +24,6 @@ interface ReadDependencies {
   scheduler: Scheduler;
 }
 
-const EXTENSION_PATTERN = /(?!^)\.[^.]*$/;
-
 export async function readPlaylistFile(
   { session, mediaIndex, scheduler }: ReadDependencies,
   document: PickedDocument,
@@ -48,7 +47,7 @@ export async function readPlaylistFile(
   }));
   const matchEntry = createEntryMatcher(tracks);
   const content: PlaylistFileContent = {
-    name: playlist.name ?? document.fileName.replace(EXTENSION_PATTERN, ''),
+    name: playlist.name ?? splitFileName(document.fileName).stem,
     trackIds: [],
     unmatchedEntries: [],
   };

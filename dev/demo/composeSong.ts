@@ -3,7 +3,7 @@ import type { Part, Style } from './styles';
 import type { Random } from '../node/random';
 
 /** A step is a sixteenth note. */
-export const STEPS_PER_BAR = 16;
+const STEPS_PER_BAR = 16;
 export const STEPS_PER_SECTION = 4 * STEPS_PER_BAR;
 
 export interface Note {
